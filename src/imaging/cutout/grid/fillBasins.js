@@ -1,0 +1,41 @@
+// Lowers each interior cell to the level at which it drains through the two neighbors that the scan has just visited.
+function drainScan(levels, plane, { width, height }, direction) {
+    const rowStep = direction * width;
+    let hasChanged = false;
+    for (let row = 1; row < height - 1; row++) {
+        const first = direction > 0 ? row * width + 1 : (height - row) * width - 2;
+        const end = first + direction * Math.max(0, width - 2);
+        let previous = levels[first - direction];
+        for (let index = first; index !== end; index += direction) {
+            let level = levels[index];
+            const floor = plane[index];
+            if (level > floor) {
+                const vertical = levels[index - rowStep];
+                const outlet = vertical < previous ? vertical : previous;
+                if (outlet < level) {
+                    level = outlet > floor ? outlet : floor;
+                    levels[index] = level;
+                    hasChanged = true;
+                }
+            }
+            previous = level;
+        }
+    }
+    return hasChanged;
+}
+
+/**
+ * Raises every dark basin of `plane` to the level at which it drains to the border. Grayscale reconstruction by
+ * erosion, in alternating raster scans.
+ */
+export function fillBasins(plane, grid) {
+    const levels = plane.slice();
+    for (let y = 1; y < grid.height - 1; y++) {
+        levels.fill(255, y * grid.width + 1, (y + 1) * grid.width - 1);
+    }
+    let direction = 1;
+    while (drainScan(levels, plane, grid, direction)) {
+        direction = -direction;
+    }
+    return levels;
+}

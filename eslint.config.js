@@ -5,7 +5,6 @@ const globals = require('globals');
 
 // A directory in src/ imports from its own layer and the layers after it.
 const LAYERS = [
-    ['navigation'],
     ['screens'],
     ['hooks', 'components'],
     ['store', 'rendering', 'recording'],
@@ -42,6 +41,7 @@ const BROWSER_GLOBALS_IN_REACT_NATIVE = [
     'setTimeout',
     'TextDecoder',
     'TextEncoder',
+    'WritableStream',
 ];
 const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
     (name) => !BROWSER_GLOBALS_IN_REACT_NATIVE.includes(name),
@@ -53,7 +53,7 @@ const importZones = [
         target: getSourcePaths(layer),
         from: getSourcePaths(['api', ...LAYERS.slice(0, layerIndex).flat()]),
     })),
-    { target: './src/api', from: getSourcePaths(['navigation', 'screens', 'hooks', 'components', 'store']) },
+    { target: './src/api', from: getSourcePaths(['screens', 'hooks', 'components', 'store']) },
     { target: ['./App.js', './dev'], from: './src/api' },
     { target: ['./src', './App.js', './index.js'], from: ['./dev', './test', './bench'] },
 ];

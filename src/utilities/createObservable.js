@@ -1,0 +1,18 @@
+/** Holds an immutable state object outside React, in the shape that useSyncExternalStore reads. */
+export function createObservable(initialState) {
+    const listeners = new Set();
+    let state = initialState;
+    return {
+        getState: () => state,
+        setState(changes) {
+            if (Object.keys(changes).some((key) => changes[key] !== state[key])) {
+                state = { ...state, ...changes };
+                listeners.forEach((listener) => listener());
+            }
+        },
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}

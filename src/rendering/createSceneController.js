@@ -37,7 +37,7 @@ export function createSceneController({ initialItems, createSurfaceTracker, crea
 
     /**
      * Selects the item at `screenPoint`, or places one made of `fields`: { kind, refId, shadow }.
-     * Returns 'selected', 'placed', 'full' or 'missed'.
+     * Returns 'selected', 'added', 'full' or 'missed'.
      */
     function selectOrPlaceItem(screenPoint, fields) {
         if (selectItemAt(screenPoint, TAP_TOLERANCE_RADIANS)) {
@@ -52,12 +52,10 @@ export function createSceneController({ initialItems, createSurfaceTracker, crea
             return 'missed';
         }
         const transform = { x: point.x, y: 0, z: point.z, rotationY: viewpoint.getFacingDegrees(), scale: 1 };
-        return model.addItem({ id: createId(), ...fields, ...transform, upright: true, motion: 'none' })
-            ? 'placed'
-            : 'full';
+        return model.addItem({ id: createId(), ...fields, ...transform, upright: true, motion: 'none' });
     }
 
-    /** Adds a copy to the right of the item and nearer to the user. Returns false when the scene is full. */
+    /** Adds a copy to the right of the item and nearer to the user. Returns 'added' or 'full'. */
     function duplicateItem(id) {
         const item = model.getItem(id);
         const angle = MathUtils.degToRad(viewpoint.getFacingDegrees() + 60);

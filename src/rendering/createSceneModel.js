@@ -46,14 +46,14 @@ export function createSceneModel(initialItems) {
         setState({ items, selectedId, isModified: !isEqual(items, savedItems), canUndoDelete: deletions.length > 0 });
     }
 
-    /** Returns false when the scene is full. */
+    /** Returns 'added', or 'full' at MAX_SCENE_ITEMS. */
     function addItem(item, index = liveItems.length) {
         if (liveItems.length >= MAX_SCENE_ITEMS) {
-            return false;
+            return 'full';
         }
         liveItems.splice(index, 0, createLiveItem(item, performance.now()));
         commitChanges(item.id);
-        return true;
+        return 'added';
     }
 
     function getLayoutCenter() {
@@ -81,10 +81,10 @@ export function createSceneModel(initialItems) {
             commitChanges(null);
         },
 
-        /** Restores the last deleted item. Returns false when the scene is full. */
+        /** Restores the last deleted item. Returns 'added' or 'full'. */
         undoDelete() {
             if (liveItems.length >= MAX_SCENE_ITEMS) {
-                return false;
+                return 'full';
             }
             const { item, index } = deletions.pop();
             return addItem(item, index);

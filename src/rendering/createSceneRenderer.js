@@ -22,7 +22,7 @@ export function createSceneRenderer(renderer, decodeFrame) {
     const gl = renderer.getContext();
     const drawingBufferSize = { width: gl.drawingBufferWidth, height: gl.drawingBufferHeight };
     const cameraPipeline = createCameraPipeline(renderer, drawingBufferSize);
-    const { spritesById, setSources } = createSpriteCache({
+    const { spritesById, setSources, waitForSprites } = createSpriteCache({
         decodeFrame,
         uploadTexture: (texture) => renderer.initTexture(texture),
     });
@@ -50,6 +50,7 @@ export function createSceneRenderer(renderer, decodeFrame) {
     return {
         spritesById,
         setSpriteSources: setSources,
+        waitForSprites,
 
         captureCameraFrame(glTexture) {
             cameraPipeline.background.visible = true;

@@ -52,5 +52,5 @@ export function createSpriteCache({ decodeFrame, uploadTexture }) {
         return lastLoad;
     }
 
-    return { spritesById, setSources };
+    return { spritesById, setSources, waitForSprites: () => lastLoad };
 }

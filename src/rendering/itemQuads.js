@@ -5,8 +5,8 @@ import { getFrameIndex } from '../utilities/playback.js';
 import { getPopUpScale, MOTIONS } from './motions.js';
 
 // Where the shadow of a point one meter high falls: to the right and away from the viewer, in meters.
-const SHADOW_OFFSET_X = 0.5;
-const SHADOW_OFFSET_Z = -0.55;
+const SHADOW_OFFSET_X = 0.85;
+const SHADOW_OFFSET_Z = -0.6;
 // A flat item casts its shadow as if it floated this fraction of its height above the surface.
 const FLAT_SHADOW_LIFT = 0.03;
 

@@ -16,3 +16,17 @@ export function rejectAfterTimeout(promise, timeoutMs, operationName) {
         promise.then(resolve, reject).finally(() => clearTimeout(timer));
     });
 }
+
+/** Calls `onFrame(timeMs)` on display frames at least `minIntervalMs` apart. Returns the function that stops it. */
+export function startFrameLoop(onFrame, minIntervalMs = 0) {
+    let lastFrameMs = -Infinity;
+    let requestId = requestAnimationFrame(function runFrame() {
+        requestId = requestAnimationFrame(runFrame);
+        const timeMs = performance.now();
+        if (timeMs - lastFrameMs >= minIntervalMs) {
+            lastFrameMs = timeMs;
+            onFrame(timeMs);
+        }
+    });
+    return () => cancelAnimationFrame(requestId);
+}

@@ -65,13 +65,6 @@ export function createEditSession(drawing) {
         publishState();
     }
 
-    function pushPatch(patch) {
-        if (!patch.isEmpty()) {
-            patch.finishRecording();
-            pushStep(patch.swapValues);
-        }
-    }
-
     function moveStep(fromSteps, toSteps) {
         cancelStroke();
         const step = fromSteps.pop();
@@ -82,7 +75,7 @@ export function createEditSession(drawing) {
         }
     }
 
-    /** `brush` is { radius, isRestoring }. */
+    /** `brush` is { tool, radius }. 'erase' and 'restore' paint, and 'remove' takes the shape where the stroke ends. */
     function beginStroke(point, brush) {
         endStroke();
         stroke = { ...brush, lastPoint: point, patch: createAlphaPatch(layers) };
@@ -90,10 +83,12 @@ export function createEditSession(drawing) {
     }
 
     function extendStroke(end) {
-        if (!stroke) {
+        const { tool, radius, lastPoint: start, patch } = stroke;
+        stroke.lastPoint = end;
+        if (tool === 'remove') {
             return;
         }
-        const { radius, isRestoring, lastPoint: start, patch } = stroke;
+        const isRestoring = tool === 'restore';
         const [alpha, sourceAlpha] = [alphaPlane.data, sourceAlphaPlane.data];
         rasterizeSegment(isRestoring ? sourceAlphaPlane : alphaPlane, { start, end, radius }, (index, coverage) => {
             const value = Math.round(sourceAlpha[index] * (isRestoring ? coverage : 1 - coverage));
@@ -101,14 +96,21 @@ export function createEditSession(drawing) {
                 patch.writeAlpha(index, value);
             }
         });
-        stroke.lastPoint = end;
         publishRows(Math.min(start.y, end.y) - radius - 1, Math.max(start.y, end.y) + radius + 1);
     }
 
     function endStroke() {
-        if (stroke) {
-            pushPatch(stroke.patch);
-            stroke = null;
+        if (!stroke) {
+            return;
+        }
+        const { tool, radius, lastPoint, patch } = stroke;
+        stroke = null;
+        if (tool === 'remove') {
+            removeShape(lastPoint, radius, patch);
+        }
+        if (!patch.isEmpty()) {
+            patch.finishRecording();
+            pushStep(patch.swapValues);
         }
     }
 
@@ -120,18 +122,16 @@ export function createEditSession(drawing) {
         }
     }
 
-    function removeShape(point, maxDistance) {
+    function removeShape(point, maxDistance, patch) {
         const start = findNearestVisiblePixel(alphaPlane, point, maxDistance);
         if (!start) {
             return;
         }
-        const patch = createAlphaPatch(layers);
         floodFill(alphaPlane, { start, minValue: 1, maxValue: 255, isDiagonal: true }, (y, left, right) => {
             for (let x = left; x < right; x++) {
                 patch.writeAlpha(y * bitmap.width + x, 0);
             }
         });
-        pushPatch(patch);
     }
 
     function changeEffects(changes) {
@@ -155,7 +155,7 @@ export function createEditSession(drawing) {
         extendStroke,
         endStroke,
         cancelStroke,
-        removeShape,
+        hasStroke: () => stroke !== null,
         changeEffects,
         // The flip is applied before the turns, so mirroring what is on screen also reverses them.
         flipHorizontally: () =>

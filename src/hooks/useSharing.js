@@ -1,0 +1,79 @@
+import { useDispatch, useStore } from 'react-redux';
+import { useDialogs } from '../components/DialogProvider.js';
+import { useServices } from '../components/ServicesProvider.js';
+import { encodeGif } from '../imaging/encodeGif.js';
+import { showNotice } from '../store/notices.js';
+import { selectSpriteSource } from '../store/selectors.js';
+import { markVideoSavedToGallery } from '../store/videoThunks.js';
+import { createFrameDecoder } from '../utilities/createFrameDecoder.js';
+import { MAX_STORY_DURATION_SEC } from '../utilities/limits.js';
+import { createExportFileName } from '../utilities/names.js';
+import useTask from './useTask.js';
+
+const SHARE_TASK = { label: 'Preparing…', errorSummary: 'Could not share' };
+
+/** Hands records to other apps. The share sheet does not report its outcome, so none is announced. */
+export default function useSharing() {
+    const services = useServices();
+    const { files, permissions, sharing } = services;
+    const dispatch = useDispatch();
+    const store = useStore();
+    const { confirmAction } = useDialogs();
+    const { busyLabel, runTask } = useTask();
+
+    const exportVideo = (video) => files.exportFile(video.path, createExportFileName(video.name, 'mp4'));
+
+    const shareDoodle = (doodle) =>
+        runTask(SHARE_TASK, async () => {
+            await sharing.shareFile(
+                await files.exportFile(doodle.imagePath, createExportFileName(doodle.name, 'png')),
+                'image/png',
+            );
+        });
+
+    const shareAnimation = (animation) =>
+        runTask(SHARE_TASK, async (setLabel) => {
+            const bytes = await encodeGif(selectSpriteSource(store.getState(), 'animation', animation.id), {
+                decodeFrame: createFrameDecoder(services),
+                onProgress: (progress) => setLabel(`Making GIF… ${Math.round(progress * 100)}%`),
+            });
+            await sharing.shareFile(
+                await files.exportBytes(bytes, createExportFileName(animation.name, 'gif')),
+                'image/gif',
+            );
+        });
+
+    const shareVideo = (video) =>
+        runTask(SHARE_TASK, async () => sharing.shareFile(await exportVideo(video), 'video/mp4'));
+
+    const shareVideoToInstagram = (video) =>
+        runTask(SHARE_TASK, async () => {
+            const uri = await exportVideo(video);
+            const openShareSheet = () => sharing.shareFile(uri, 'video/mp4');
+            await (video.durationSec > MAX_STORY_DURATION_SEC
+                ? openShareSheet()
+                : sharing.shareToInstagramStory(uri).catch(openShareSheet));
+        });
+
+    const saveVideoToGallery = (video) =>
+        runTask({ label: 'Saving…', errorSummary: 'Could not save to the gallery' }, async (setLabel) => {
+            if (await permissions.requestPermission('gallery')) {
+                await sharing.saveToGallery(files.getUri(video.path));
+                dispatch(showNotice('Saved to your gallery'));
+                await dispatch(markVideoSavedToGallery(video.id));
+                return;
+            }
+            setLabel(null);
+            if (
+                await confirmAction({
+                    title: 'Paperling cannot add to your gallery',
+                    message: 'Allow it to add photos in your phone’s settings. The clip is still in your Library.',
+                    confirmLabel: 'Open settings',
+                })
+            ) {
+                await permissions.openSettings();
+            }
+        });
+
+    return { busyLabel, shareDoodle, shareAnimation, shareVideo, shareVideoToInstagram, saveVideoToGallery };
+}

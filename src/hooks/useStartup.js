@@ -1,0 +1,28 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { ICON_FONT } from '../components/Icon.js';
+import { openStore } from '../store/openStore.js';
+import { finishInterruptedClips } from '../store/videoThunks.js';
+import { fontFamilies } from '../styles/theme.js';
+
+const FONT_ASSETS = {
+    [fontFamilies.regular]: require('../../assets/fonts/DMSans_400Regular.ttf'),
+    [fontFamilies.bold]: require('../../assets/fonts/DMSans_700Bold.ttf'),
+    ...ICON_FONT,
+};
+
+/** Returns the store once it and the fonts have loaded, and null before. */
+export default function useStartup(services) {
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const [store, setStore] = useState(null);
+
+    useEffect(() => {
+        openStore(services).then(setStore);
+    }, [services]);
+
+    useEffect(() => {
+        store?.dispatch(finishInterruptedClips());
+    }, [store]);
+
+    return areFontsLoaded || fontError ? store : null;
+}

@@ -89,6 +89,9 @@ module.exports = defineConfig([
             'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
         },
     },
-    { files: ['test/**', 'bench/**', 'dev/scripts/**', '**/*.config.js'], languageOptions: { globals: globals.node } },
+    {
+        files: ['test/**', 'bench/**', 'dev/scripts/**', 'plugins/**', '**/*.config.js'],
+        languageOptions: { globals: globals.node },
+    },
     { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
 ]);

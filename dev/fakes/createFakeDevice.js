@@ -1,0 +1,3 @@
+export function createFakeDevice() {
+    return { createId: () => crypto.randomUUID(), playHapticTap() {}, setKeepAwake() {} };
+}

@@ -1,11 +1,16 @@
-/** Returns the value at `fraction` (0 to 1) of the sorted `bytes`, or 0 when there are none. Counting sort. */
-export function computeQuantile(bytes, fraction) {
+/** Returns the quantile at `fraction` (0 to 1) of the `bytes` that reach `minValue`, or 0 if none do. Counting sort. */
+export function computeQuantile(bytes, fraction, minValue = 0) {
     const counts = new Int32Array(256);
     const { length } = bytes;
+    let totalCount = 0;
     for (let index = 0; index < length; index++) {
-        counts[bytes[index]]++;
+        const value = bytes[index];
+        if (value >= minValue) {
+            counts[value]++;
+            totalCount++;
+        }
     }
-    let remainingCount = Math.min(length - 1, Math.floor(length * fraction));
+    let remainingCount = Math.min(totalCount - 1, Math.floor(totalCount * fraction));
     return counts.findIndex((count) => (remainingCount -= count) < 0);
 }
 

@@ -23,7 +23,7 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
     let totalSum = 0;
     let minTotal = 766;
     let maxTotal = 0;
-    let darkestPixel = 0;
+    let darkestSampleIndex = 0;
     for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
         const pixel = pixels[origin + offsets[sampleIndex]];
         const redBlue = pixel & 0xff00ff;
@@ -32,7 +32,7 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
         totalSum += total;
         if (total < minTotal) {
             minTotal = total;
-            darkestPixel = pixel;
+            darkestSampleIndex = sampleIndex;
         }
         if (total > maxTotal) {
             maxTotal = total;
@@ -46,12 +46,12 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
     means[2][cellIndex] = blueSum / sampleCount;
     cells.minima[cellIndex] = minTotal / 3;
     cells.maxima[cellIndex] = maxTotal / 3;
-    cells.darkestPixels[cellIndex] = darkestPixel;
+    cells.darkestIndices[cellIndex] = origin + offsets[darkestSampleIndex];
 }
 
 /**
  * Reduces `image` to a grid of square cells. Returns the `grid` ({ width, height, cellSize }) and, per cell, the
- * `means` of red, green and blue, the `minima` and `maxima` of the gray level, and the `darkestPixels`.
+ * `means` of red, green and blue, the `minima` and `maxima` of the gray level, and the `darkestIndices`.
  */
 export function summarizeCells({ width, height, pixels }) {
     const cellSize = Math.max(1, Math.round(Math.sqrt(Math.max(width, height)) * CELL_SIZE_FACTOR));
@@ -62,7 +62,7 @@ export function summarizeCells({ width, height, pixels }) {
         means: [createPlane(), createPlane(), createPlane()],
         minima: createPlane(),
         maxima: createPlane(),
-        darkestPixels: new Int32Array(grid.width * grid.height),
+        darkestIndices: new Int32Array(grid.width * grid.height),
     };
     // The last row and column of cells overlap their neighbors, so every cell has the same samples.
     const maxLeft = Math.max(0, width - cellSize);

@@ -1,39 +1,88 @@
-import { computeQuantile } from '../statistics.js';
+// Every level in this file is a contrast, from 0 to 255.
+import { computeMedian, computeQuantile } from '../statistics.js';
+import { DARK_OFFSET } from './measureContrast.js';
 
-// Contrasts run from 0 to 255.
-const MIN_FLOOR = 12;
-const MIN_SCREEN_FLOOR = 30;
 const NOISE_QUANTILE = 0.3;
-const FLOOR_PER_NOISE = 2.2;
 const INK_QUANTILE = 0.75;
-const FLOOR_PER_INK = 0.15;
-const SEED_PER_FLOOR = 1.7;
-const SHADOW_EDGE_GAIN = 100;
 
-function computeCellFloors({ grid: { width, height }, planes, isTable }, floor, scale) {
-    const green = planes[1];
-    const floors = new Uint8ClampedArray(green.length);
-    for (let y = 0, index = 0; y < height; y++) {
-        const up = y > 0 ? width : 0;
-        const down = y < height - 1 ? width : 0;
-        for (let x = 0; x < width; x++, index++) {
-            const horizontalStep = green[x > 0 ? index - 1 : index] - green[x < width - 1 ? index + 1 : index];
-            const step = Math.abs(horizontalStep) + Math.abs(green[index - up] - green[index + down]);
-            floors[index] = isTable[index] ? 255 : scale * floor + (SHADOW_EDGE_GAIN * step) / (green[index] + 12);
+// The floor is the contrast up to which a pixel is paper.
+const MIN_FLOOR = 12;
+const MIN_SCREEN_FLOOR = 22;
+const MAX_NOISE_FLOOR = 60;
+const FLOOR_PER_NOISE = 2.2;
+const FLOOR_PER_INK = 0.15;
+const FLOOR_PER_RULE = 1.1;
+const MAX_RULE_FLOOR = 24;
+// The paper estimate is least certain at a shadow's edge.
+const FLOOR_PER_RELATIVE_SLOPE = 50;
+const SEED_PER_FLOOR = 1.7;
+
+// A stroke's edge is where the contrast falls to a share of its peak. A lens blurs in linear light, so after gamma
+// encoding the half-covered pixel of a black stroke has less than half the contrast, and that of a white one more.
+const FAINT_EDGE_SHARE = 0.47;
+const BLACK_EDGE_SHARE = 0.27;
+const BLURRED_EDGE_SHARE = 0.45;
+const WHITE_EDGE_SHARE = 0.62;
+
+// Factors at threshold 0 and 100. They are 1 at 50.
+const FLOOR_FACTORS = [0.5, 3.2];
+const EDGE_FACTORS = [0.6, 1.35];
+
+const getFactor = ([lowest, highest], threshold) =>
+    (threshold < 50 ? lowest : highest) ** (Math.abs(threshold - 50) / 50);
+
+function measureNoise(cellContrast, { isTable, isSolid }, isRule) {
+    const samples = new Uint8Array(cellContrast.length);
+    let sampleCount = 0;
+    for (let index = cellContrast.length - 1; index >= 0; index--) {
+        if (!isTable[index] && !isSolid[index] && !isRule?.[index]) {
+            samples[sampleCount++] = cellContrast[index];
         }
+    }
+    return computeQuantile(samples.subarray(0, sampleCount), NOISE_QUANTILE);
+}
+
+function computeCellFloors({ levels, slopes, isTable }, { floor, noiseFloor, factor }) {
+    // Noise is about constant in levels, so its contrast grows where the paper is darker.
+    const noiseLevels = noiseFloor * (computeMedian(levels) + DARK_OFFSET);
+    const floors = new Uint8ClampedArray(levels.length);
+    for (let index = levels.length - 1; index >= 0; index--) {
+        const level = levels[index] + DARK_OFFSET;
+        const flatFloor = noiseLevels > floor * level ? noiseLevels / level : floor;
+        floors[index] = isTable[index]
+            ? 255
+            : factor * (flatFloor + (FLOOR_PER_RELATIVE_SLOPE * slopes[index]) / level);
     }
     return floors;
 }
 
-export function chooseThresholds(cellContrast, paper, { threshold, isScreenMode }) {
-    const sheetContrast = cellContrast.filter((_, index) => !paper.isTable[index] && !paper.isSolid[index]);
-    const noise = computeQuantile(sheetContrast, NOISE_QUANTILE);
-    const noiseFloor = Math.max(isScreenMode ? MIN_SCREEN_FLOOR : MIN_FLOOR, FLOOR_PER_NOISE * noise);
-    const inkLevel = computeQuantile(
-        cellContrast.filter((contrast) => contrast > SEED_PER_FLOOR * noiseFloor),
-        INK_QUANTILE,
+function computeEdgeLevels({ threshold, isScreenMode, isLightInk }) {
+    const darkShare = isScreenMode ? BLURRED_EDGE_SHARE : BLACK_EDGE_SHARE;
+    const shareRange = (isLightInk ? WHITE_EDGE_SHARE : darkShare) - FAINT_EDGE_SHARE;
+    const factor = getFactor(EDGE_FACTORS, threshold);
+    return new Uint8Array(256).map((_, peak) => factor * peak * (FAINT_EDGE_SHARE + (shareRange * peak) / 255));
+}
+
+/**
+ * Derives the thresholds from the image's own noise, ink and rules, and from the slider. Returns the `floor` in even
+ * light, the `floors` per cell, the `edgeLevels` per peak contrast, the `seedContrast` that part of every stroke must
+ * exceed, and the typical `inkContrast`.
+ */
+export function chooseThresholds(cellContrast, paper, rules, options) {
+    const noiseFloor = Math.min(
+        MAX_NOISE_FLOOR,
+        Math.round(FLOOR_PER_NOISE * measureNoise(cellContrast, paper, rules?.isRule)),
     );
-    const floor = Math.max(noiseFloor, FLOOR_PER_INK * inkLevel);
-    const scale = 3 ** ((threshold - 50) / 50);
-    return { floors: computeCellFloors(paper, floor, scale), seedContrast: SEED_PER_FLOOR * floor * scale };
+    const ruleFloor = rules ? Math.min(MAX_RULE_FLOOR, FLOOR_PER_RULE * rules.contrast) : 0;
+    const paperFloor = Math.max(options.isScreenMode ? MIN_SCREEN_FLOOR : MIN_FLOOR, noiseFloor, ruleFloor);
+    const inkContrast = computeQuantile(cellContrast, INK_QUANTILE, Math.ceil(SEED_PER_FLOOR * paperFloor));
+    const floor = Math.round(Math.max(paperFloor, FLOOR_PER_INK * inkContrast));
+    const factor = getFactor(FLOOR_FACTORS, options.threshold);
+    return {
+        floor: Math.round(floor * factor),
+        floors: computeCellFloors(paper, { floor, noiseFloor, factor }),
+        edgeLevels: computeEdgeLevels(options),
+        seedContrast: Math.round(SEED_PER_FLOOR * floor * factor),
+        inkContrast,
+    };
 }

@@ -1,23 +1,28 @@
-import { dilatePlane } from '../grid/morphology.js';
+import { listFlaggedCells } from '../grid/cellGeometry.js';
+import { fillRegion } from '../grid/findRegions.js';
+import { eraseRules } from '../rules/eraseRules.js';
+import { findRules } from '../rules/findRules.js';
 import { chooseThresholds } from './chooseThresholds.js';
-import { measureCellContrast, measurePixelContrast } from './measureContrast.js';
+import { measureCellContrast } from './measureContrast.js';
 import { measureCoverage } from './measureCoverage.js';
+import { measureInkCells } from './measureInkCells.js';
 import { removeSpecks } from './removeSpecks.js';
 
-function listInkCells(cellContrast, floors, grid) {
-    const isActive = dilatePlane(
-        floors.map((floor, index) => cellContrast[index] > floor),
-        grid,
-        1,
-    );
-    return [...isActive.keys()].filter((index) => isActive[index]);
-}
-
+/**
+ * Separates dark ink from `paper`, visiting at full resolution only the cells that hold ink. Returns the ink's
+ * `mask`, the `contrast` and `coverage` of each pixel in it, and the typical `inkContrast`.
+ */
 export function findInk(image, cells, paper, options) {
-    const cellContrast = measureCellContrast(cells, paper);
-    const thresholds = chooseThresholds(cellContrast, paper, options);
-    const cellIndices = listInkCells(cellContrast, thresholds.floors, paper.grid);
-    const contrast = measurePixelContrast(image, paper, cellIndices);
-    const { coverage, mask } = measureCoverage(image, contrast, paper.grid, cellIndices, thresholds);
-    return { contrast, coverage, mask: removeSpecks(mask, contrast, thresholds.seedContrast) };
+    const cellContrast = measureCellContrast(image, cells, paper);
+    const rules = findRules(image, cells, paper, cellContrast);
+    if (rules) {
+        fillRegion(cellContrast, listFlaggedCells(rules.isRule), 0);
+    }
+    const thresholds = chooseThresholds(cellContrast, paper, rules, options);
+    const { floors, inkContrast } = thresholds;
+    const measured = measureInkCells(image, paper, { cellContrast, floors, ruleLimits: rules?.limits });
+    const inkArea = { image, grid: paper.grid, cellIndices: measured.cellIndices };
+    const contrast = rules ? eraseRules(measured.contrast, inkArea, rules.limits, floors) : measured.contrast;
+    const { coverage, mask } = measureCoverage(contrast, inkArea, thresholds);
+    return { mask: removeSpecks(mask, contrast, paper, thresholds), contrast, coverage, inkContrast };
 }

@@ -1,49 +1,75 @@
-// Contrast is how much of the paper's light a pixel absorbs, from 0 (paper) to 255 (black).
+// Contrast is the share of the paper's light that a pixel absorbs, from 0 (paper) to 255 (black).
+import { getCellBounds } from '../grid/cellGeometry.js';
+import { createPaperSampler } from '../paper/createPaperSampler.js';
 
 // Added to the paper's level, so that sensor noise in deep shadow is not amplified without limit.
-const DARK_OFFSET = 12;
+export const DARK_OFFSET = 14;
+// Contrast per level of difference at each paper level, in 1/256.
+const GAINS = Int32Array.from({ length: 256 }, (_, level) => (255 << 8) / (level + DARK_OFFSET));
+// Up to this slope, in levels across two cells, one paper color serves a whole cell.
+const MAX_FLAT_SLOPE = 8;
 
-function computeContrast(pixel, paperRed, paperGreen, paperBlue, gain) {
-    const red = paperRed - (pixel & 255);
-    const green = paperGreen - ((pixel >> 8) & 255);
-    const blue = paperBlue - ((pixel >> 16) & 255);
-    const redOrGreen = red > green ? red : green;
-    const strongest = redOrGreen > blue ? redOrGreen : blue;
-    return ((red + green + green + 3 * strongest) * gain) >> 12;
+/** The mean of the luminance contrast, which is sharp, and the strongest channel's, which sees yellow. Not clamped. */
+export function computeContrast(pixel, paperColor) {
+    const paperRed = paperColor & 255;
+    const paperGreen = (paperColor >> 8) & 255;
+    const paperBlue = paperColor >> 16;
+    return combineChannels(
+        (paperRed - (pixel & 255)) * GAINS[paperRed],
+        (paperGreen - ((pixel >> 8) & 255)) * GAINS[paperGreen],
+        (paperBlue - ((pixel >> 16) & 255)) * GAINS[paperBlue],
+    );
 }
 
-const computeGain = (red, green, blue) => ((255 << 12) / (2 * (red + green + blue) + 6 * DARK_OFFSET)) | 0;
+function combineChannels(red, green, blue) {
+    const redOrGreen = red > green ? red : green;
+    return (red + 3 * green + 4 * (redOrGreen > blue ? redOrGreen : blue)) >> 11;
+}
 
 /** Returns the contrast of each cell's darkest sample. */
-export function measureCellContrast({ darkestPixels }, { planes: [red, green, blue], isTable }) {
-    const contrast = new Uint8ClampedArray(darkestPixels.length);
+export function measureCellContrast({ pixels }, { darkestIndices }, { colors, isTable }) {
+    const contrast = new Uint8ClampedArray(darkestIndices.length);
     for (let index = contrast.length - 1; index >= 0; index--) {
         if (!isTable[index]) {
-            const gain = computeGain(red[index], green[index], blue[index]);
-            contrast[index] = computeContrast(darkestPixels[index], red[index], green[index], blue[index], gain);
+            contrast[index] = computeContrast(pixels[darkestIndices[index]], colors[index]);
         }
     }
     return contrast;
 }
 
-/** Returns the contrast of each pixel in the cells `cellIndices`, and 0 elsewhere. */
-export function measurePixelContrast({ width, height, pixels }, { grid, planes }, cellIndices) {
-    const { cellSize } = grid;
-    const contrast = new Uint8ClampedArray(pixels.length);
-    for (const cellIndex of cellIndices) {
-        const left = (cellIndex % grid.width) * cellSize;
-        const top = Math.floor(cellIndex / grid.width) * cellSize;
-        const right = Math.min(width, left + cellSize);
-        const bottom = Math.min(height, top + cellSize);
-        const red = planes[0][cellIndex];
-        const green = planes[1][cellIndex];
-        const blue = planes[2][cellIndex];
-        const gain = computeGain(red, green, blue);
-        for (let y = top; y < bottom; y++) {
-            for (let index = y * width + left, end = y * width + right; index < end; index++) {
-                contrast[index] = computeContrast(pixels[index], red, green, blue, gain);
-            }
+// computeContrast with the paper's terms moved out of the loop.
+function measureFlatCell(contrast, { width, pixels }, { left, top, right, bottom }, paperColor) {
+    const red = paperColor & 255;
+    const green = (paperColor >> 8) & 255;
+    const blue = paperColor >> 16;
+    const redGain = GAINS[red];
+    const greenGain = GAINS[green];
+    const blueGain = GAINS[blue];
+    for (let y = top; y < bottom; y++) {
+        for (let index = y * width + left, end = y * width + right; index < end; index++) {
+            const pixel = pixels[index];
+            contrast[index] = combineChannels(
+                (red - (pixel & 255)) * redGain,
+                (green - ((pixel >> 8) & 255)) * greenGain,
+                (blue - ((pixel >> 16) & 255)) * blueGain,
+            );
         }
     }
-    return contrast;
+}
+
+function measureSlopedCell(contrast, { width, pixels }, { left, top, right, bottom }, samplePaper) {
+    for (let y = top; y < bottom; y++) {
+        for (let x = left; x < right; x++) {
+            contrast[y * width + x] = computeContrast(pixels[y * width + x], samplePaper(x, y));
+        }
+    }
+}
+
+/** Returns `measureCell(cellIndex, bounds)`, which writes the contrast of that cell's pixels to `contrast`. */
+export function createCellMeter(contrast, image, paper) {
+    const samplePaper = createPaperSampler(paper);
+    return (cellIndex, bounds) =>
+        paper.slopes[cellIndex] <= MAX_FLAT_SLOPE
+            ? measureFlatCell(contrast, image, bounds, paper.colors[cellIndex])
+            : measureSlopedCell(contrast, image, bounds, samplePaper);
 }

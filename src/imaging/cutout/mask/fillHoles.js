@@ -1,8 +1,11 @@
-import { filterComponents } from './filterComponents.js';
+import { labelComponents } from './labelComponents.js';
 import { invertMask } from './runMask.js';
 
-/** Sets the background regions of up to `maxArea` pixels that do not reach the frame. */
-export function fillHoles(mask, maxArea = Infinity) {
-    const isBackground = ({ area, isOnBorder }) => isOnBorder || area > maxArea;
-    return invertMask(filterComponents(invertMask(mask), isBackground, { connectivity: 4 }));
+const isEnclosed = ({ isOnBorder }) => !isOnBorder;
+
+/** Sets the background components for which `isHole` holds: by default, those that do not reach the frame. */
+export function fillHoles(mask, isHole = isEnclosed) {
+    const { components, selectComponents } = labelComponents(invertMask(mask), { connectivity: 4 });
+    const background = components.filter((component) => !isHole(component));
+    return background.length === components.length ? mask : invertMask(selectComponents(background));
 }

@@ -40,13 +40,35 @@ function invertRow(row, width) {
 
 export const invertMask = (mask) => ({ ...mask, rows: mask.rows.map((row) => invertRow(row, mask.width)) });
 
-export const subtractMask = (mask, removed) => invertMask(uniteMasks(invertMask(mask), removed));
+function intersectRows(first, second) {
+    const common = [];
+    for (let firstIndex = 0, secondIndex = 0; firstIndex < first.length && secondIndex < second.length;) {
+        const start = Math.max(first[firstIndex], second[secondIndex]);
+        const end = Math.min(first[firstIndex + 1], second[secondIndex + 1]);
+        if (start < end) {
+            common.push(start, end);
+        }
+        if (end === first[firstIndex + 1]) {
+            firstIndex += 2;
+        } else {
+            secondIndex += 2;
+        }
+    }
+    return common;
+}
 
-/** Calls `visitRun(startIndex, endIndex)` with the pixel indices of each run. */
+export const intersectMasks = (first, second) => ({
+    ...first,
+    rows: first.rows.map((row, y) => intersectRows(row, second.rows[y])),
+});
+
+export const subtractMask = (mask, removed) => intersectMasks(mask, invertMask(removed));
+
+/** Calls `visitRun(startIndex, endIndex, y)` with the pixel indices of each run. */
 export function forEachRun({ width, rows }, visitRun) {
     rows.forEach((row, y) => {
         for (let position = 0; position < row.length; position += 2) {
-            visitRun(y * width + row[position], y * width + row[position + 1]);
+            visitRun(y * width + row[position], y * width + row[position + 1], y);
         }
     });
 }

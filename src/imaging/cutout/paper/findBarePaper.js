@@ -1,87 +1,74 @@
-import { fillRegion, findRegions } from '../grid/findRegions.js';
-import { computeMeanAt } from '../statistics.js';
+import { fillRegion } from '../grid/findRegions.js';
+import { buildRegionGraph } from './buildRegionGraph.js';
+import { LOG_LEVELS, measureHueDifference } from './logColor.js';
 
-// Differences are in hundredths of a natural logarithm, so they are roughly percentages at any brightness.
-// The offset keeps sensor noise in near-black cells from counting as a large ratio.
-const LOG_OFFSET = 16;
-const LOG_LEVELS = Int16Array.from({ length: 256 }, (_, level) => Math.round(100 * Math.log(level + LOG_OFFSET)));
-// A shadow's edge stays under both limits across two cells; the edge of a colored or black area does not.
-const MAX_BRIGHTNESS_STEP = 70;
-const MAX_HUE_STEP = 12;
-const HUE_STEP_PER_BRIGHTNESS_STEP = 0.15;
-const MAX_REGION_BRIGHTNESS_DIFFERENCE = 35;
-const MAX_REGION_HUE_DIFFERENCE = 9;
+// Differences are in log levels.
+const MAX_BRIGHTNESS_DIFFERENCE = 35;
+const MAX_HUE_DIFFERENCE = 9;
+const CANDIDATE_COUNT = 12;
+// A paper-colored region smaller than this share of the main one may be a highlight on the table.
+const MIN_SHEET_PART_SHARE = 0.05;
 
-function convertToLogColor([red, green, blue]) {
-    const { length } = red;
-    const brightness = new Int16Array(length);
-    const redness = new Int16Array(length);
-    const blueness = new Int16Array(length);
-    for (let index = 0; index < length; index++) {
-        const logGreen = LOG_LEVELS[green[index]];
-        brightness[index] = logGreen;
-        redness[index] = LOG_LEVELS[red[index]] - logGreen;
-        blueness[index] = LOG_LEVELS[blue[index]] - logGreen;
-    }
-    return { brightness, redness, blueness };
+function isSameMaterial(region, other) {
+    const [red, green, blue] = region.color.map(
+        (level, channel) => LOG_LEVELS[level] - LOG_LEVELS[other.color[channel]],
+    );
+    return Math.abs(green) <= MAX_BRIGHTNESS_DIFFERENCE && measureHueDifference(red, green, blue) <= MAX_HUE_DIFFERENCE;
 }
 
-function findSmoothCells(planes, { width, height }) {
-    const { brightness, redness, blueness } = convertToLogColor(planes);
-    const isSmoothStep = (from, to) => {
-        const brightnessStep = Math.abs(brightness[from] - brightness[to]);
-        const hueStep = measureHueDifference(redness[from] - redness[to], blueness[from] - blueness[to]);
-        return (
-            brightnessStep <= MAX_BRIGHTNESS_STEP &&
-            hueStep <= MAX_HUE_STEP + HUE_STEP_PER_BRIGHTNESS_STEP * brightnessStep
-        );
-    };
-    const isSmooth = new Uint8Array(width * height);
-    for (let y = 0, index = 0; y < height; y++) {
-        const up = y > 0 ? width : 0;
-        const down = y < height - 1 ? width : 0;
-        for (let x = 0; x < width; x++, index++) {
-            if (
-                isSmoothStep(x > 0 ? index - 1 : index, x < width - 1 ? index + 1 : index) &&
-                isSmoothStep(index - up, index + down)
-            ) {
-                isSmooth[index] = 1;
+// The largest region of the material that is best at being large, bright and unsaturated.
+function findMainRegion(regions) {
+    const candidates = [...regions].sort((a, b) => b.indices.length - a.indices.length).slice(0, CANDIDATE_COUNT);
+    const scores = candidates.map(() => 0);
+    for (const region of candidates) {
+        const [red, green, blue] = region.color;
+        const materialIndex = candidates.findIndex((candidate) => isSameMaterial(candidate, region));
+        scores[materialIndex] += region.indices.length * (red + green + blue) * Math.min(red, green, blue);
+    }
+    return candidates[scores.indexOf(Math.max(...scores))];
+}
+
+// Adds each region whose boundary with the set is mostly soft. A vote, because one soft spot proves nothing.
+function addSoftNeighbors(seeds) {
+    const members = [...seeds];
+    const memberSet = new Set(members);
+    const sumAffinity = ({ affinities }) =>
+        [...affinities].reduce((sum, [neighbor, affinity]) => sum + (memberSet.has(neighbor) ? affinity : 0), 0);
+    for (let position = 0; position < members.length; position++) {
+        for (const [neighbor, affinity] of members[position].affinities) {
+            if (affinity > 0 && !memberSet.has(neighbor) && sumAffinity(neighbor) > 0) {
+                memberSet.add(neighbor);
+                members.push(neighbor);
             }
         }
     }
-    return isSmooth;
+    return members;
 }
 
-const measureHueDifference = (red, blue) => Math.max(red, blue, 0) - Math.min(red, blue, 0);
-
-function isSameMaterial(color, otherColor) {
-    const [red, green, blue] = color.map((level, channel) => LOG_LEVELS[level] - LOG_LEVELS[otherColor[channel]]);
-    return (
-        Math.abs(green) <= MAX_REGION_BRIGHTNESS_DIFFERENCE &&
-        measureHueDifference(red - green, blue - green) <= MAX_REGION_HUE_DIFFERENCE
-    );
+function flagRegions(regions, { width, height }) {
+    const flags = new Uint8Array(width * height);
+    regions.forEach(({ indices }) => fillRegion(flags, indices, 1));
+    return flags;
 }
-
-const scoreAsPaper = ({ indices, color: [red, green, blue] }) => indices.length * (red + green + blue) ** 2;
 
 /**
- * Segments the stroke-free color `planes` at their edges. The largest bright region is the paper, in light and in
- * shadow, and so is every region of the same color. Returns the flags `isBare` and the paper's mean `color`.
+ * Finds the paper in the stroke-free color `planes`: the main region, the regions of its color, and the shadows on
+ * them. Returns the paper's `color`, the flags `isBare` for all of it, and `isSheet` without its small islands.
  */
 export function findBarePaper(planes, grid) {
-    const regions = findRegions(findSmoothCells(planes, grid), grid).map((indices) => ({
-        indices,
-        color: planes.map((plane) => Math.round(computeMeanAt(plane, indices))),
-    }));
-    const isBare = new Uint8Array(grid.width * grid.height);
+    const regions = buildRegionGraph(planes, grid);
     if (regions.length === 0) {
-        return { isBare: isBare.fill(1), color: [255, 255, 255] };
+        const isBare = new Uint8Array(grid.width * grid.height).fill(1);
+        return { color: [255, 255, 255], isBare, isSheet: isBare };
     }
-    const { color } = regions.reduce((best, region) => (scoreAsPaper(region) > scoreAsPaper(best) ? region : best));
-    for (const region of regions) {
-        if (isSameMaterial(region.color, color)) {
-            fillRegion(isBare, region.indices, 1);
-        }
-    }
-    return { isBare, color };
+    const mainRegion = findMainRegion(regions);
+    const parts = regions.filter((region) => isSameMaterial(region, mainRegion));
+    const largeParts = parts.filter(
+        ({ indices }) => indices.length >= MIN_SHEET_PART_SHARE * mainRegion.indices.length,
+    );
+    return {
+        color: mainRegion.color,
+        isBare: flagRegions(addSoftNeighbors(parts), grid),
+        isSheet: flagRegions(addSoftNeighbors(largeParts), grid),
+    };
 }

@@ -1,52 +1,88 @@
 import { fillRegion, findRegions } from '../grid/findRegions.js';
 import { dilatePlane } from '../grid/morphology.js';
+import { scaleLength } from '../pixels.js';
 import { computeMeanAt } from '../statistics.js';
 
-const MIN_EXTERIOR_SHARE = 0.7;
-const MARGIN_CELLS = 1;
+// A side of the hull is an edge of the sheet if paper lies this close to it along this share of its length.
+const MAX_CURL_FRACTION = 0.025;
+const MIN_EDGE_SUPPORT = 0.6;
+const MIN_EXTERIOR_SHARE = 0.6;
 
-// Flags the cells that lie between bare paper in neither their row nor their column.
-function findExteriorCells(isBare, { width, height }) {
-    const isExterior = new Uint8Array(width * height).fill(1);
-    for (let origin = 0; origin < isBare.length; origin += width) {
-        const row = isBare.subarray(origin, origin + width);
+const computeCross = (from, to, x, y) => (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x);
+
+function buildHullChain(points) {
+    const chain = [];
+    for (const point of points) {
+        while (
+            chain.length > 1 &&
+            computeCross(chain[chain.length - 2], chain[chain.length - 1], point.x, point.y) <= 0
+        ) {
+            chain.pop();
+        }
+        chain.push(point);
+    }
+    return chain.slice(0, -1);
+}
+
+// Andrew's monotone chain. The interior is on the side of each [from, to] where computeCross is positive.
+function findHullSides(flags, { width, height }) {
+    const points = [];
+    for (let y = 0; y < height; y++) {
+        const row = flags.subarray(y * width, (y + 1) * width);
         if (row.includes(1)) {
-            isExterior.fill(0, origin + row.indexOf(1), origin + row.lastIndexOf(1) + 1);
+            points.push({ x: row.indexOf(1), y }, { x: row.lastIndexOf(1), y });
         }
     }
-    for (let x = 0; x < width; x++) {
-        let first = x;
-        let last = (height - 1) * width + x;
-        while (first <= last && !isBare[first]) {
-            first += width;
+    const hull = [...buildHullChain(points), ...buildHullChain([...points].reverse())];
+    return hull.length < 3 ? [] : hull.map((from, index) => [from, hull[(index + 1) % hull.length]]);
+}
+
+function isSheetEdge([from, to], isSheet, grid) {
+    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    const directionX = (to.x - from.x) / length;
+    const directionY = (to.y - from.y) / length;
+    const inset = scaleLength(grid, MAX_CURL_FRACTION);
+    let supportCount = 0;
+    for (let distance = 0; distance < length; distance++) {
+        const x = Math.round(from.x + directionX * distance - directionY * inset);
+        const y = Math.round(from.y + directionY * distance + directionX * inset);
+        supportCount += x >= 0 && x < grid.width && isSheet[y * grid.width + x] ? 1 : 0;
+    }
+    return supportCount >= MIN_EDGE_SUPPORT * length;
+}
+
+function fillExterior(flags, { width, height }, [from, to]) {
+    for (let y = 0; y < height; y++) {
+        // The exterior is a half-plane, so it covers one end of a row.
+        for (let x = 0; x < width && computeCross(from, to, x, y) < 0; x++) {
+            flags[y * width + x] = 1;
         }
-        while (last > first && !isBare[last]) {
-            last -= width;
-        }
-        for (let index = first; index <= last; index += width) {
-            isExterior[index] = 0;
+        for (let x = width - 1; x >= 0 && computeCross(from, to, x, y) < 0; x--) {
+            flags[y * width + x] = 1;
         }
     }
-    return isExterior;
 }
 
 /**
- * Flags the cells around the sheet. A sheet is convex, so the table lies outside the orthogonal convex hull of the
- * bare paper, while a solid area that touches the frame has paper on both sides.
+ * Flags the cells around the sheet. A sheet is convex, so the table lies beyond those sides of the paper's convex hull
+ * that the paper follows. A solid area that touches the frame cuts into the hull instead, and is not flagged.
  */
-export function findTable(isBare, grid) {
-    const isTable = findExteriorCells(isBare, grid);
+export function findTable(isSheet, grid) {
+    const isTable = new Uint8Array(isSheet.length);
+    for (const side of findHullSides(isSheet, grid)) {
+        if (isSheetEdge(side, isSheet, grid)) {
+            fillExterior(isTable, grid, side);
+        }
+    }
     if (!isTable.includes(1)) {
         return isTable;
     }
-    // A curled edge leaves part of the table inside the hull.
-    for (const region of findRegions(
-        isBare.map((flag) => 1 - flag),
-        grid,
-    )) {
+    // A curled edge, or a thumb on the sheet, continues the table inside the hull.
+    const isCovered = isSheet.map((flag) => 1 - flag);
+    for (const region of findRegions(isCovered, grid)) {
         if (computeMeanAt(isTable, region) >= MIN_EXTERIOR_SHARE) {
             fillRegion(isTable, region, 1);
         }
     }
-    return dilatePlane(isTable, grid, MARGIN_CELLS);
+    return dilatePlane(isTable, grid);
 }

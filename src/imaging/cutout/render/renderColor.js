@@ -1,20 +1,28 @@
-import { fillHoles } from '../mask/fillHoles.js';
-import { dilateMask, erodeMask } from '../mask/morphology.js';
-import { forEachRun } from '../mask/runMask.js';
-import { RGB_BITS, scaleLength } from '../pixels.js';
+import { forEachRun, uniteMasks } from '../mask/runMask.js';
+import { OPAQUE, scaleLength } from '../pixels.js';
+import { closeGrain } from './closeGrain.js';
+import { createLightingCorrector } from './createLightingCorrector.js';
+import { drawEdges } from './drawEdges.js';
 
-const GRAIN_RADIUS_FRACTION = 0.001;
-const GRAIN_HOLE_FRACTION = 0.008;
+// The width of a stroke's blurred edge, as a fraction of the long side.
+const SOFT_EDGE_FRACTION = 0.002;
 
-export function renderColor({ image: { pixels }, ink }) {
-    const radius = scaleLength(ink.mask, GRAIN_RADIUS_FRACTION);
-    const mask = fillHoles(dilateMask(ink.mask, radius), scaleLength(ink.mask, GRAIN_HOLE_FRACTION) ** 2);
+/** The Color filter: the ink in the photograph's colors, or with `shouldFixLighting` in the colors as drawn. */
+export function renderColor(analysis, { shouldFixLighting }) {
+    const { ink } = analysis;
+    const { pixels } = analysis.image;
+    const getColor = shouldFixLighting ? createLightingCorrector(analysis) : (index) => pixels[index];
+    const interior = closeGrain(ink.mask, analysis.paper, scaleLength(ink.mask, SOFT_EDGE_FRACTION));
     const output = new Int32Array(pixels.length);
-    forEachRun(ink.mask, (startIndex, endIndex) => {
-        for (let index = startIndex; index < endIndex; index++) {
-            output[index] = (pixels[index] & RGB_BITS) | (ink.coverage[index] << 24);
+    forEachRun(interior, (startIndex, endIndex) => {
+        if (shouldFixLighting) {
+            for (let index = startIndex; index < endIndex; index++) {
+                output[index] = OPAQUE | getColor(index);
+            }
+        } else {
+            output.set(pixels.subarray(startIndex, endIndex), startIndex);
         }
     });
-    forEachRun(erodeMask(mask, radius + 1), (start, end) => output.set(pixels.subarray(start, end), start));
-    return { output, mask };
+    drawEdges(output, ink, interior, getColor);
+    return { pixels: output, mask: uniteMasks(ink.mask, interior) };
 }

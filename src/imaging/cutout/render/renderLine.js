@@ -1,17 +1,55 @@
+import { getCellIndex } from '../grid/cellGeometry.js';
 import { forEachRun } from '../mask/runMask.js';
-import { packColor } from '../pixels.js';
+import { scaleLength } from '../pixels.js';
+import { computeQuantile } from '../statistics.js';
+import { closeGrain } from './closeGrain.js';
+import { getStrokeColor } from './palette.js';
 
-export const NEAR_BLACK = packColor(24, 22, 28);
-export const WHITE = packColor(255, 255, 255);
+const OUTLINE_WIDTH_FRACTION = 0.005;
+const DARKEST_INK_QUANTILE = 0.97;
+const MIN_SHADE_ALPHA = 132;
+// Shares of the darkest ink's darkness between which a solid area goes from MIN_SHADE_ALPHA to opaque.
+const PALE_SHARE = 0.45;
+const OPAQUE_SHARE = 0.85;
 
-/** Draws the ink in one color. */
-export function renderLine({ ink: { mask, coverage }, isLightInk }) {
-    const color = isLightInk ? WHITE : NEAR_BLACK;
+const computeLuminance = (color) => (color & 255) + 2 * ((color >> 8) & 255) + 1;
+
+// In one opaque color, a colored-in figure would be a silhouette. Thinning its paler areas keeps the lines on them.
+function shadeSolidAreas(output, color, { darkInkImage: { width, pixels }, paper, ink: { mask } }) {
+    const measureDarkness = (index, y) => {
+        const paperColor = paper.colors[getCellIndex(paper.grid, index - y * width, y)];
+        return Math.max(0, 255 - (255 * computeLuminance(pixels[index])) / computeLuminance(paperColor)) | 0;
+    };
+    const samples = [];
+    forEachRun(mask, (startIndex, endIndex, y) => {
+        for (let index = startIndex + (y % 4); index < endIndex; index += 4) {
+            samples.push(measureDarkness(index, y));
+        }
+    });
+    const darkest = Math.max(1, computeQuantile(samples, DARKEST_INK_QUANTILE));
+    const alphas = new Uint8ClampedArray(256).map((_, darkness) => {
+        const opacity = Math.max(0, (darkness / darkest - PALE_SHARE) / (OPAQUE_SHARE - PALE_SHARE));
+        return MIN_SHADE_ALPHA + (255 - MIN_SHADE_ALPHA) * opacity;
+    });
+    forEachRun(closeGrain(mask, paper, scaleLength(mask, OUTLINE_WIDTH_FRACTION)), (startIndex, endIndex, y) => {
+        for (let index = startIndex; index < endIndex; index++) {
+            output[index] = color | (alphas[measureDarkness(index, y)] << 24);
+        }
+    });
+}
+
+/** The Line filter: the ink in one color. */
+export function renderLine(analysis) {
+    const { mask, coverage } = analysis.ink;
+    const color = getStrokeColor(analysis.isLightInk);
     const output = new Int32Array(coverage.length);
     forEachRun(mask, (startIndex, endIndex) => {
         for (let index = startIndex; index < endIndex; index++) {
             output[index] = color | (coverage[index] << 24);
         }
     });
-    return { output, mask };
+    if (analysis.paper.isSolid.includes(1)) {
+        shadeSolidAreas(output, color, analysis);
+    }
+    return { pixels: output, mask };
 }

@@ -35,7 +35,7 @@ function linkRuns(rows, reach) {
 }
 
 // Returns the component of each run, in raster order.
-function measureComponents({ width, height, rows }, parents, scoreRun) {
+function measureComponents({ width, height, rows }, parents) {
     const componentsByRoot = Array(parents.length);
     const components = [];
     rows.forEach((row, y) => {
@@ -43,12 +43,10 @@ function measureComponents({ width, height, rows }, parents, scoreRun) {
             const start = row[position];
             const end = row[position + 1];
             const root = findRoot(parents, components.length);
-            const component = (componentsByRoot[root] ??= { area: 0, score: 0, isOnBorder: false });
+            const component = (componentsByRoot[root] ??= { area: 0, runs: [], isOnBorder: false });
             component.area += end - start;
             component.isOnBorder ||= start === 0 || end === width || y === 0 || y === height - 1;
-            if (scoreRun) {
-                component.score += scoreRun(y * width + start, y * width + end);
-            }
+            component.runs.push(y * width + start, y * width + end);
             components.push(component);
         }
     });
@@ -56,21 +54,26 @@ function measureComponents({ width, height, rows }, parents, scoreRun) {
 }
 
 /**
- * Keeps the connected components for which `shouldKeep({ area, score, isOnBorder })` holds. `score` is the sum of
- * `scoreRun(startIndex, endIndex)` over the component's runs.
+ * Connected-component labeling. Returns the `components`, each { area, runs, isOnBorder } with `runs` as
+ * [start, end, start, end, ...] in pixel indices, and `selectComponents(subset)`, which returns their mask.
  */
-export function filterComponents(mask, shouldKeep, { connectivity = 8, scoreRun } = {}) {
-    const components = measureComponents(mask, linkRuns(mask.rows, connectivity === 8 ? 1 : 0), scoreRun);
-    let runIndex = 0;
-    const rows = mask.rows.map((row) => {
-        const keptRow = [];
-        for (let position = 0; position < row.length; position += 2) {
-            const component = components[runIndex++];
-            if ((component.isKept ??= shouldKeep(component))) {
-                keptRow.push(row[position], row[position + 1]);
+export function labelComponents(mask, { connectivity = 8 } = {}) {
+    const runComponents = measureComponents(mask, linkRuns(mask.rows, connectivity === 8 ? 1 : 0));
+
+    function selectComponents(subset) {
+        const selected = new Set(subset);
+        let runIndex = 0;
+        const rows = mask.rows.map((row) => {
+            const selectedRow = [];
+            for (let position = 0; position < row.length; position += 2) {
+                if (selected.has(runComponents[runIndex++])) {
+                    selectedRow.push(row[position], row[position + 1]);
+                }
             }
-        }
-        return keptRow;
-    });
-    return { ...mask, rows };
+            return selectedRow;
+        });
+        return { ...mask, rows };
+    }
+
+    return { components: [...new Set(runComponents)], selectComponents };
 }

@@ -1,0 +1,17 @@
+export const getCellIndex = ({ width, cellSize }, x, y) => ((y / cellSize) | 0) * width + ((x / cellSize) | 0);
+
+/** Returns the pixel bounds of a cell of `grid` within `image`. Right and bottom are exclusive. */
+export function getCellBounds({ width, cellSize }, cellIndex, image) {
+    const left = (cellIndex % width) * cellSize;
+    const top = Math.floor(cellIndex / width) * cellSize;
+    return { left, top, right: Math.min(image.width, left + cellSize), bottom: Math.min(image.height, top + cellSize) };
+}
+
+/** Returns the indices of the cells whose flag equals `value`, in raster order. */
+export function listFlaggedCells(flags, value = 1) {
+    const indices = [];
+    for (let index = flags.indexOf(value); index >= 0; index = flags.indexOf(value, index + 1)) {
+        indices.push(index);
+    }
+    return indices;
+}

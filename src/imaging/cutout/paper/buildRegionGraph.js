@@ -1,0 +1,64 @@
+import { listFlaggedCells } from '../grid/cellGeometry.js';
+import { fillRegion, findRegions } from '../grid/findRegions.js';
+import { computeMeanAt } from '../statistics.js';
+import { classifyEdges } from './classifyEdges.js';
+
+const UNLABELED = -1;
+const SOFT_AFFINITY = 1;
+const HARD_AFFINITY = -1;
+
+// A neighbor beyond the grid is the cell itself.
+function listNeighbors(index, { width, height }) {
+    const x = index % width;
+    return [
+        x > 0 ? index - 1 : index,
+        x < width - 1 ? index + 1 : index,
+        index >= width ? index - width : index,
+        index < width * (height - 1) ? index + width : index,
+    ];
+}
+
+function addContact(region, neighbor, affinity) {
+    region.affinities.set(neighbor, (region.affinities.get(neighbor) ?? 0) + affinity);
+}
+
+// Breadth-first growth of all regions into the edge cells, until they meet.
+function growRegions(regions, { isFlat, isHard }, grid) {
+    const labels = new Int32Array(isFlat.length).fill(UNLABELED);
+    regions.forEach(({ indices }, label) => fillRegion(labels, indices, label));
+    const edgeNeighbors = listFlaggedCells(isFlat, 0).flatMap((index) => listNeighbors(index, grid));
+    const queue = [...new Set(edgeNeighbors.filter((index) => isFlat[index]))];
+    const isPastHardEdge = isHard.slice();
+    for (let position = 0; position < queue.length; position++) {
+        const index = queue[position];
+        const region = regions[labels[index]];
+        for (const neighborIndex of listNeighbors(index, grid)) {
+            const isHardContact = isPastHardEdge[index] || isPastHardEdge[neighborIndex];
+            if (labels[neighborIndex] === UNLABELED) {
+                labels[neighborIndex] = labels[index];
+                isPastHardEdge[neighborIndex] = isHardContact;
+                queue.push(neighborIndex);
+                if (!isHardContact) {
+                    region.indices.push(neighborIndex);
+                }
+            } else if (labels[neighborIndex] !== labels[index]) {
+                addContact(region, regions[labels[neighborIndex]], isHardContact ? HARD_AFFINITY : SOFT_AFFINITY);
+            }
+        }
+    }
+}
+
+/**
+ * Segments three color planes into a region adjacency graph. Each region has the mean `color` of its flat cells, the
+ * `indices` of those and of its soft edges, and `affinities`: per neighbor, the soft minus the hard boundary length.
+ */
+export function buildRegionGraph(planes, grid) {
+    const edges = classifyEdges(planes, grid);
+    const regions = findRegions(edges.isFlat, grid).map((indices) => ({
+        indices,
+        color: planes.map((plane) => Math.round(computeMeanAt(plane, indices))),
+        affinities: new Map(),
+    }));
+    growRegions(regions, edges, grid);
+    return regions;
+}

@@ -11,11 +11,20 @@ function BitmapSurface({ bitmap, changedRows, size }) {
             return undefined;
         }
         renderer.uploadBitmap(bitmap);
-        renderer.presentBitmap();
-        return changedRows?.subscribe(() => {
-            renderer.uploadRows(bitmap, changedRows.getState().rows);
+        // Several touch events can arrive within one display frame, and they share one draw.
+        let requestId = requestAnimationFrame(presentBitmap);
+        function presentBitmap() {
+            requestId = null;
             renderer.presentBitmap();
+        }
+        const unsubscribe = changedRows?.subscribe(() => {
+            renderer.uploadRows(bitmap, changedRows.getState().rows);
+            requestId ??= requestAnimationFrame(presentBitmap);
         });
+        return () => {
+            cancelAnimationFrame(requestId);
+            unsubscribe?.();
+        };
     }, [bitmap, changedRows, renderer]);
 
     return (

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 6,
-        paddingHorizontal: spacing.medium,
+        paddingHorizontal: 10,
         paddingVertical: spacing.small,
         borderWidth: 1.5,
         borderRadius: radii.button,

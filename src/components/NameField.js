@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     field: {
         flexDirection: 'row',
         alignItems: 'center',
+        gap: spacing.tiny,
         paddingLeft: spacing.medium,
         borderWidth: 1,
         borderColor: palette.border,
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
         flex: 1,
         minWidth: 0,
         minHeight: MIN_TOUCH_SIZE,
-        paddingHorizontal: spacing.medium,
+        paddingHorizontal: spacing.small,
         fontFamily: fontFamilies.bold,
         fontSize: 16,
         color: palette.ink,

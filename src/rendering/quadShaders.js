@@ -87,7 +87,7 @@ export const QUAD_FRAGMENT_SHADER = `
             vec2 offset = (vec2(tap % 2, tap / 2) - 0.5) * blur;
             alpha += 0.25 * sampleSheet(texel + offset, vec2(blur, 0.0), vec2(0.0, blur)).a;
         }
-        return vec4(0.0, 0.0, 0.0, min(1.5 * alpha, peakAlpha) * SHADOW_OPACITY * (1.0 - 0.4 * heightFraction));
+        return vec4(0.0, 0.0, 0.0, min(2.0 * alpha, peakAlpha) * SHADOW_OPACITY * (1.0 - 0.4 * heightFraction));
     }
 
     // Minification averages a thin line with the transparency around it. The gain restores its alpha,

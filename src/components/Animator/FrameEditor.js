@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import sharedStyles from '../../styles/sharedStyles.js';
-import { radii } from '../../styles/theme.js';
+import { radii, spacing } from '../../styles/theme.js';
 import { MAX_FRAME_COUNT, MIN_FRAME_COUNT } from '../../utilities/limits.js';
 import AppText from '../AppText.js';
 import Checkerboard from '../Checkerboard.js';
@@ -92,9 +92,9 @@ export default function FrameEditor({ frameList, fps, playMode, onAddFrame }) {
 const styles = StyleSheet.create({
     preview: {
         flexGrow: 1,
-        minHeight: 170,
+        minHeight: 140,
         justifyContent: 'center',
-        padding: 20,
+        padding: spacing.medium,
         overflow: 'hidden',
         borderRadius: radii.card,
     },

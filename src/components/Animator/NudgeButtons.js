@@ -22,8 +22,8 @@ export default function NudgeButtons({ onNudge }) {
 
 const styles = StyleSheet.create({
     button: { position: 'absolute' },
-    left: { left: spacing.tiny, top: '50%', marginTop: -MIN_TOUCH_SIZE / 2 },
-    right: { right: spacing.tiny, top: '50%', marginTop: -MIN_TOUCH_SIZE / 2 },
-    up: { top: spacing.tiny, left: '50%', marginLeft: -MIN_TOUCH_SIZE / 2 },
-    down: { bottom: spacing.tiny, left: '50%', marginLeft: -MIN_TOUCH_SIZE / 2 },
+    left: { left: spacing.tiny, bottom: spacing.tiny },
+    right: { left: MIN_TOUCH_SIZE + spacing.small, bottom: spacing.tiny },
+    up: { right: spacing.tiny, bottom: MIN_TOUCH_SIZE + spacing.small },
+    down: { right: spacing.tiny, bottom: spacing.tiny },
 });

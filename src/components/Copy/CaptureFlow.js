@@ -15,6 +15,7 @@ import MeasuredView from '../MeasuredView.js';
 import Page from '../Page.js';
 import PermissionPanel from '../PermissionPanel.js';
 import ShutterButton from '../ShutterButton.js';
+import ToggleChip from '../ToggleChip.js';
 import CutoutControls from './CutoutControls.js';
 import CutoutPreview from './CutoutPreview.js';
 import Viewfinder from './Viewfinder.js';
@@ -56,7 +57,12 @@ export default function CaptureFlow({ photoState, keepLabel, onKeep, onionSkin, 
             <MeasuredView style={styles.viewport}>
                 {(size) =>
                     photo ? (
-                        <CutoutPreview {...cutout} isComputing={!cutout.isFinal && !options.isReduced} size={size}>
+                        <CutoutPreview
+                            {...cutout}
+                            photo={photo}
+                            isComputing={!cutout.isFinal && !options.isReduced}
+                            size={size}
+                        >
                             {options.filter === 'color' && (
                                 <ToggleChip
                                     icon="white-balance-sunny"

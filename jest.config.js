@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
     '@expo',
     '@reduxjs',
     'immer',
+    'mediabunny',
     'react-redux',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];

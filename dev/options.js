@@ -10,7 +10,7 @@ export const OPTION_VALUES = {
     surface: ['wood', 'featureless'],
     cameraPath: ['moving', 'still'],
     orientation: ['portrait', 'landscapeLeft', 'landscapeRight'],
-    storage: ['normal', 'low'],
+    freeSpace: ['normal', 'low'],
     share: ['success', 'cancel', 'failure'],
     instagram: ['installed', 'absent', 'failing'],
 };

@@ -71,7 +71,7 @@ export function createFakeFiles({ options, contents, createUri, onChange }) {
         hasFile: (path) => contents.has(path),
         listPaths,
         getDirectoryBytes: (directory) => sumBy(listPaths(directory), (path) => readBytes(path).length),
-        getFreeBytes: () => FREE_BYTES[options.storage],
+        getFreeBytes: () => FREE_BYTES[options.freeSpace],
         async importFile(uri, path) {
             await setBytes(path, readBytes(pathsByUri.get(uri)));
             deleteFile(pathsByUri.get(uri));

@@ -69,7 +69,7 @@ test('the clip ends by itself at 60 s', async () => {
 });
 
 test('under 200 MB of free storage, nothing is recorded', async () => {
-    services.options.storage = 'low';
+    services.options.freeSpace = 'low';
     await expect(recordClip()).rejects.toMatchObject({
         userMessage: 'Your phone needs at least 200 MB of free storage.',
     });

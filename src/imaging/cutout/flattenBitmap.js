@@ -24,7 +24,7 @@ function compositeOverWhite(pixel) {
     return OPAQUE | packColor(red, green, blue);
 }
 
-/** Returns `bitmap` composited over white, as an image. It shares the memory of an opaque bitmap: do not write to it. */
+/** Returns `bitmap` composited over white, as a read-only image: it shares the memory of an opaque bitmap. */
 export function flattenBitmap({ width, height, data }) {
     const pixels = getPixelView({ data: data.byteOffset % 4 === 0 ? data : new Uint8Array(data) });
     return { width, height, pixels: isOpaque(pixels) ? pixels : pixels.map(compositeOverWhite) };

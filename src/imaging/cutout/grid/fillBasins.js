@@ -33,7 +33,8 @@ export function fillBasins(plane, grid) {
     for (let y = 1; y < grid.height - 1; y++) {
         levels.fill(255, y * grid.width + 1, (y + 1) * grid.width - 1);
     }
-    let direction = 1;
+    drainScan(levels, plane, grid, 1);
+    let direction = -1;
     while (drainScan(levels, plane, grid, direction)) {
         direction = -direction;
     }

@@ -16,6 +16,7 @@ const MAX_RULE_FLOOR = 24;
 // The paper estimate is least certain at a shadow's edge.
 const FLOOR_PER_RELATIVE_SLOPE = 50;
 const SEED_PER_FLOOR = 1.7;
+const SEED_PER_INK = 0.17;
 
 // A stroke's edge is where the contrast falls to a share of its peak. A lens blurs in linear light, so after gamma
 // encoding the half-covered pixel of a black stroke has less than half the contrast, and that of a white one more.
@@ -82,7 +83,7 @@ export function chooseThresholds(cellContrast, paper, rules, options) {
         floor: Math.round(floor * factor),
         floors: computeCellFloors(paper, { floor, noiseFloor, factor }),
         edgeLevels: computeEdgeLevels(options),
-        seedContrast: Math.round(SEED_PER_FLOOR * floor * factor),
+        seedContrast: Math.round(Math.max(SEED_PER_FLOOR * paperFloor, SEED_PER_INK * inkContrast) * factor),
         inkContrast,
     };
 }

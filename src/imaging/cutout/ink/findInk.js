@@ -1,4 +1,4 @@
-import { listFlaggedCells } from '../grid/cellGeometry.js';
+import { isSurrounded, listFlaggedCells } from '../grid/cellGeometry.js';
 import { fillRegion } from '../grid/findRegions.js';
 import { eraseRules } from '../rules/eraseRules.js';
 import { findRules } from '../rules/findRules.js';
@@ -23,6 +23,9 @@ export function findInk(image, cells, paper, options) {
     const measured = measureInkCells(image, paper, { cellContrast, floors, ruleLimits: rules?.limits });
     const inkArea = { image, grid: paper.grid, cellIndices: measured.cellIndices };
     const contrast = rules ? eraseRules(measured.contrast, inkArea, rules.limits, floors) : measured.contrast;
-    const { coverage, mask } = measureCoverage(contrast, inkArea, thresholds);
+    // A cell's darkest sample can miss the peak of a thin stroke, but not inside a solid area.
+    const getMaxPeak = (cellIndex) =>
+        isSurrounded(paper.isSolid, cellIndex, paper.grid) ? Math.max(cellContrast[cellIndex], inkContrast / 2) : 255;
+    const { coverage, mask } = measureCoverage(contrast, inkArea, thresholds, getMaxPeak);
     return { mask: removeSpecks(mask, contrast, paper, thresholds), contrast, coverage, inkContrast };
 }

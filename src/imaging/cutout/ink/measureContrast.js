@@ -1,5 +1,4 @@
 // Contrast is the share of the paper's light that a pixel absorbs, from 0 (paper) to 255 (black).
-import { getCellBounds } from '../grid/cellGeometry.js';
 import { createPaperSampler } from '../paper/createPaperSampler.js';
 
 // Added to the paper's level, so that sensor noise in deep shadow is not amplified without limit.

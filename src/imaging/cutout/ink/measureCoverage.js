@@ -6,7 +6,6 @@ import { scaleLength } from '../pixels.js';
 const EDGE_RADIUS_FRACTION = 0.003;
 // A pixel with this share of the peak contrast is fully covered.
 const OPAQUE_PERCENT = 80;
-const OPAQUE_CONTRAST = Math.ceil((255 * OPAQUE_PERCENT) / 100);
 // A neighbor with less than this share of the peak contrast is the blurred foot of the stroke.
 const FOOT_SHARE = 0.33;
 const FOOT_LEVELS = new Uint8Array(256).map((_, peak) => FOOT_SHARE * peak);
@@ -41,9 +40,9 @@ function createCoverageMeter(contrast, { width, height }, edgeLevels) {
 /**
  * Converts `contrast` to ink coverage, 0 to 255, in the cells `cellIndices`. Each edge is thresholded against the peak
  * of its own stroke, so faint and strong strokes both keep their width. The returned `mask` holds every pixel above
- * its cell's floor.
+ * its cell's floor. `getMaxPeak(cellIndex)` bounds the peaks, so that pixels close to it skip the neighbor test.
  */
-export function measureCoverage(contrast, { image, grid, cellIndices }, { floors, edgeLevels }) {
+export function measureCoverage(contrast, { image, grid, cellIndices }, { floors, edgeLevels }, getMaxPeak) {
     const { width, height } = image;
     const measurePixel = createCoverageMeter(contrast, image, edgeLevels);
     const coverage = new Uint8Array(contrast.length);
@@ -51,11 +50,12 @@ export function measureCoverage(contrast, { image, grid, cellIndices }, { floors
     for (const cellIndex of cellIndices) {
         const { left, top, right, bottom } = getCellBounds(grid, cellIndex, image);
         const floor = floors[cellIndex];
+        const opaqueContrast = Math.ceil((OPAQUE_PERCENT * getMaxPeak(cellIndex)) / 100);
         for (let y = top; y < bottom; y++) {
             for (let x = left, index = y * width + left; x < right; x++, index++) {
                 const start = x;
                 for (let value = contrast[index]; value > floor && x < right; x++, value = contrast[++index]) {
-                    coverage[index] = value >= OPAQUE_CONTRAST ? 255 : measurePixel(index, x, y, value, floor);
+                    coverage[index] = value >= opaqueContrast ? 255 : measurePixel(index, x, y, value, floor);
                 }
                 if (x > start) {
                     appendRun(rows[y], start, x);

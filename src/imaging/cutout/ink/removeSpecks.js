@@ -1,4 +1,4 @@
-import { getCellIndex } from '../grid/cellGeometry.js';
+import { getCellIndex, getCellIndexOfPixel } from '../grid/cellGeometry.js';
 import { dilatePlane } from '../grid/morphology.js';
 import { labelComponents } from '../mask/labelComponents.js';
 import { forEachRun } from '../mask/runMask.js';
@@ -7,7 +7,7 @@ import { scaleLength } from '../pixels.js';
 // Lengths are fractions of the long side. The dot is the smallest mark of typical ink that is kept.
 const MIN_DOT_FRACTION = 0.003;
 const MIN_DOT_CONTRAST = 60;
-const FRAGMENT_MASS_SHARE = 0.3;
+const FRAGMENT_MASS_SHARE = 0.4;
 // The mean excess over the seed contrast that tells a faint stroke from a large smudge.
 const MIN_MEAN_EXCESS = 1;
 const FRAME_MARGIN_FRACTION = 0.012;
@@ -49,7 +49,7 @@ function isInsideMargin({ area, runs }, width, isInMargin) {
 
 function createProximityTest(mask, grid) {
     const hasInk = new Uint8Array(grid.width * grid.height);
-    const getCellOf = (index) => getCellIndex(grid, index % mask.width, Math.floor(index / mask.width));
+    const getCellOf = (index) => getCellIndexOfPixel(grid, index, mask);
     forEachRun(mask, (startIndex, endIndex) => hasInk.fill(1, getCellOf(startIndex), getCellOf(endIndex - 1) + 1));
     const isNearInk = dilatePlane(hasInk, grid);
     return ({ runs }) => isNearInk[getCellOf(runs[0])] || isNearInk[getCellOf(runs[runs.length - 1] - 1)];

@@ -7,7 +7,7 @@ import { forEachRun, invertMask, uniteMasks } from './runMask.js';
 // Half the widths of the bridged gaps, as fractions of the long side. The small one serves small shapes.
 const GAP_RADIUS_FRACTIONS = [0.003, 0.009];
 // A region is an interior only if it is much wider than its gap. This leaves the space between two legs open.
-const MIN_CORE_AREA_PER_SQUARED_RADIUS = 4;
+const MIN_CORE_AREA_PER_SQUARED_RADIUS = 2;
 // A shape that the frame cuts is this many times wider and taller than the cut, because its outline converges.
 const MIN_SIZE_PER_CUT_LENGTH = 1.15;
 // Below this share of the drawing's area, a region at the frame is as likely the space between two limbs.

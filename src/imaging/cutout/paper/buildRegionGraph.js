@@ -4,7 +4,8 @@ import { computeMeanAt } from '../statistics.js';
 import { classifyEdges } from './classifyEdges.js';
 
 const UNLABELED = -1;
-const SOFT_AFFINITY = 1;
+// Per cell of boundary. A shadow's edge is often partly hard, while ink's is hardly ever soft.
+const SOFT_AFFINITY = 2;
 const HARD_AFFINITY = -1;
 
 // A neighbor beyond the grid is the cell itself.
@@ -50,7 +51,7 @@ function growRegions(regions, { isFlat, isHard }, grid) {
 
 /**
  * Segments three color planes into a region adjacency graph. Each region has the mean `color` of its flat cells, the
- * `indices` of those and of its soft edges, and `affinities`: per neighbor, the soft minus the hard boundary length.
+ * `indices` of those and of its soft edges, and `affinities`: per neighbor, positive if their boundary is soft.
  */
 export function buildRegionGraph(planes, grid) {
     const edges = classifyEdges(planes, grid);

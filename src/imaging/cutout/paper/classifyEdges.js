@@ -5,7 +5,7 @@ import { LOG_LEVELS, measureHueDifference } from './logColor.js';
 const MAX_FLAT_BRIGHTNESS_STEP = 20;
 const MAX_FLAT_HUE_STEP = 6;
 const MAX_SOFT_BRIGHTNESS_STEP = 80;
-const MAX_SOFT_HUE_STEP = 12;
+const MAX_SOFT_HUE_STEP = 14;
 // A shadow is lit by other light than its surroundings, so its hue shifts with its depth.
 const HUE_STEP_PER_BRIGHTNESS_STEP = 0.22;
 

@@ -1,5 +1,8 @@
 import { mixColors } from '../pixels.js';
 
+// Up to this slope, in levels across two cells, the step between cells does not show without interpolation.
+const MAX_INVISIBLE_SLOPE = 3;
+
 // The position of each pixel center among the cell centers, in 1/256 of a cell.
 function listPositions(cellCount, cellSize) {
     const getPosition = (_, pixel) => 256 * Math.max(0, Math.min(cellCount - 1, (pixel + 0.5) / cellSize - 0.5));
@@ -7,7 +10,7 @@ function listPositions(cellCount, cellSize) {
 }
 
 /** Returns `samplePaper(x, y)`, the paper's color at a pixel by bilinear interpolation. Fastest along a row. */
-export function createPaperSampler({ grid: { width, height, cellSize }, colors }) {
+export function createPaperSampler({ grid: { width, height, cellSize }, colors, slopes }) {
     const columnPositions = listPositions(width, cellSize);
     const rowPositions = listPositions(height, cellSize);
     const sampleColumn = (column, y) => {
@@ -20,6 +23,10 @@ export function createPaperSampler({ grid: { width, height, cellSize }, colors }
     let rightColor = 0;
     return (x, y) => {
         const position = columnPositions[x];
+        const cellIndex = ((rowPositions[y] + 128) >> 8) * width + ((position + 128) >> 8);
+        if (slopes[cellIndex] <= MAX_INVISIBLE_SLOPE) {
+            return colors[cellIndex];
+        }
         const column = position >> 8;
         if (y * width + column !== cachedKey) {
             cachedKey = y * width + column;

@@ -30,7 +30,7 @@ export function estimatePaper({ grid, means }, { hasGlare }) {
     const radius = Math.max(grid.width, grid.height) >= MIN_FINE_GRID_CELLS ? 2 : 1;
     const closedPlanes = means.map((plane) => closePlane(plane, grid, radius));
     const { isBare, isSheet, color } = findBarePaper(closedPlanes, grid);
-    const isTable = findTable(isSheet, grid);
+    const isTable = findTable({ isSheet, isBare }, grid);
     const isSolid = findSolidAreas(closedPlanes, grid, { isBare, color, isTable, hasGlare });
     const isUnknown = dilatePlane(isSolid, grid);
     fillRegion(isUnknown, listFlaggedCells(isTable), 1);

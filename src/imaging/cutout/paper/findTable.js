@@ -6,6 +6,8 @@ import { computeMeanAt } from '../statistics.js';
 // A side of the hull is an edge of the sheet if paper lies this close to it along this share of its length.
 const MAX_CURL_FRACTION = 0.025;
 const MIN_EDGE_SUPPORT = 0.6;
+// With more paper than this beyond it, the side is a thick stroke across a corner.
+const MAX_BARE_SHARE = 0.2;
 const MIN_EXTERIOR_SHARE = 0.6;
 
 const computeCross = (from, to, x, y) => (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x);
@@ -51,27 +53,28 @@ function isSheetEdge([from, to], isSheet, grid) {
     return supportCount >= MIN_EDGE_SUPPORT * length;
 }
 
-function fillExterior(flags, { width, height }, [from, to]) {
+function listExteriorCells([from, to], { width, height }) {
+    const indices = [];
+    // The exterior is a half-plane, so it covers one end of each row.
+    const [firstX, step] = to.y > from.y ? [width - 1, -1] : [0, 1];
     for (let y = 0; y < height; y++) {
-        // The exterior is a half-plane, so it covers one end of a row.
-        for (let x = 0; x < width && computeCross(from, to, x, y) < 0; x++) {
-            flags[y * width + x] = 1;
-        }
-        for (let x = width - 1; x >= 0 && computeCross(from, to, x, y) < 0; x--) {
-            flags[y * width + x] = 1;
+        for (let x = firstX; x >= 0 && x < width && computeCross(from, to, x, y) < 0; x += step) {
+            indices.push(y * width + x);
         }
     }
+    return indices;
 }
 
 /**
  * Flags the cells around the sheet. A sheet is convex, so the table lies beyond those sides of the paper's convex hull
  * that the paper follows. A solid area that touches the frame cuts into the hull instead, and is not flagged.
  */
-export function findTable(isSheet, grid) {
+export function findTable({ isSheet, isBare }, grid) {
     const isTable = new Uint8Array(isSheet.length);
     for (const side of findHullSides(isSheet, grid)) {
-        if (isSheetEdge(side, isSheet, grid)) {
-            fillExterior(isTable, grid, side);
+        const exterior = listExteriorCells(side, grid);
+        if (isSheetEdge(side, isSheet, grid) && computeMeanAt(isBare, exterior) <= MAX_BARE_SHARE) {
+            fillRegion(isTable, exterior, 1);
         }
     }
     if (!isTable.includes(1)) {

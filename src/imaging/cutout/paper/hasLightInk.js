@@ -1,12 +1,11 @@
 import { forEachScanLine } from '../grid/forEachScanLine.js';
-import { computeMedian, computeQuantile } from '../statistics.js';
+import { computeMedian } from '../statistics.js';
 
 // Gray levels, 0 to 255.
 const MAX_BACKGROUND_LEVEL = 170;
 const MAX_BLACK_BACKGROUND_LEVEL = 80;
 const MIN_DETAIL_RANGE = 24;
 
-const BORDER_QUANTILE = 0.7;
 const MIN_INK_PER_BACKGROUND = 1.3;
 // A skew runs from -1 (all detail is darker than its reference) to 1 (all lighter).
 const MIN_GLOBAL_SKEW = 0.3;
@@ -18,7 +17,7 @@ function measureBorderLevel({ grid, minima, maxima }) {
     const levels = [];
     const getLevel = (index) => (minima[index] + maxima[index]) >> 1;
     forEachScanLine(grid, (first, last) => levels.push(getLevel(first), getLevel(last)));
-    return computeQuantile(levels, BORDER_QUANTILE);
+    return computeMedian(levels);
 }
 
 // Means over the cells with detail, weighted by their squared range. All are NaN if no cell has detail.

@@ -1,4 +1,4 @@
-import { getCellIndex } from '../grid/cellGeometry.js';
+import { getCellIndexOfPixel, isSurrounded } from '../grid/cellGeometry.js';
 import { fillHoles } from '../mask/fillHoles.js';
 import { dilateMask, erodeMask } from '../mask/morphology.js';
 import { scaleLength } from '../pixels.js';
@@ -14,7 +14,7 @@ export function closeGrain(mask, { grid, isSolid }, inset) {
     const { width, height } = mask;
     const radius = Math.round(GRAIN_RADIUS_FRACTION * Math.max(width, height));
     const isGrain = ({ area, runs: [firstIndex], isOnBorder }) => {
-        const isInSolidArea = isSolid[getCellIndex(grid, firstIndex % width, Math.floor(firstIndex / width))];
+        const isInSolidArea = isSurrounded(isSolid, getCellIndexOfPixel(grid, firstIndex, mask), grid);
         return (
             !isOnBorder && area <= scaleLength(mask, isInSolidArea ? SOLID_HOLE_FRACTION : STROKE_HOLE_FRACTION) ** 2
         );

@@ -1,16 +1,23 @@
 import { createPaperSampler } from '../paper/createPaperSampler.js';
 import { RGB_BITS } from '../pixels.js';
 
+// Deepening raises the typical ink toward this contrast, by a gamma of at most MAX_GAMMA.
+const DEEP_CONTRAST = 200;
+const MAX_GAMMA = 4;
 // 255 / level, in 1/256.
 const RECIPROCALS = Int32Array.from({ length: 256 }, (_, level) => Math.ceil((255 << 8) / Math.max(1, level)));
 
 /**
  * Returns `correctColor(index)`: the RGB that a pixel would have on white paper under even white light, or on black
- * for light ink. Flat-field correction. A `gain` above 1 deepens the ink.
+ * for light ink. Flat-field correction. `shouldDeepenInk` keeps faint ink visible against that background.
  */
-export function createLightingCorrector({ darkInkImage: { width, pixels }, paper, isLightInk }, gain = 1) {
+export function createLightingCorrector(
+    { darkInkImage: { width, pixels }, paper, ink, isLightInk },
+    { shouldDeepenInk },
+) {
     const samplePaper = createPaperSampler(paper);
-    const tones = new Uint8ClampedArray(256).map((_, level) => 255 * (level / 255) ** gain);
+    const gamma = shouldDeepenInk ? Math.max(1, Math.min(MAX_GAMMA, DEEP_CONTRAST / ink.inkContrast)) : 1;
+    const tones = new Uint8ClampedArray(256).map((_, level) => 255 * (level / 255) ** gamma);
     const correctLevel = (level, paperLevel) =>
         level < paperLevel ? tones[(level * RECIPROCALS[paperLevel]) >> 8] : 255;
     return (index) => {

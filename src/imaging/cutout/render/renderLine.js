@@ -1,5 +1,5 @@
 import { getCellIndex } from '../grid/cellGeometry.js';
-import { forEachRun } from '../mask/runMask.js';
+import { forEachRun, uniteMasks } from '../mask/runMask.js';
 import { scaleLength } from '../pixels.js';
 import { computeQuantile } from '../statistics.js';
 import { closeGrain } from './closeGrain.js';
@@ -15,7 +15,7 @@ const OPAQUE_SHARE = 0.85;
 const computeLuminance = (color) => (color & 255) + 2 * ((color >> 8) & 255) + 1;
 
 // In one opaque color, a colored-in figure would be a silhouette. Thinning its paler areas keeps the lines on them.
-function shadeSolidAreas(output, color, { darkInkImage: { width, pixels }, paper, ink: { mask } }) {
+function shadeSolidAreas(output, color, interior, { darkInkImage: { width, pixels }, paper, ink: { mask } }) {
     const measureDarkness = (index, y) => {
         const paperColor = paper.colors[getCellIndex(paper.grid, index - y * width, y)];
         return Math.max(0, 255 - (255 * computeLuminance(pixels[index])) / computeLuminance(paperColor)) | 0;
@@ -31,7 +31,7 @@ function shadeSolidAreas(output, color, { darkInkImage: { width, pixels }, paper
         const opacity = Math.max(0, (darkness / darkest - PALE_SHARE) / (OPAQUE_SHARE - PALE_SHARE));
         return MIN_SHADE_ALPHA + (255 - MIN_SHADE_ALPHA) * opacity;
     });
-    forEachRun(closeGrain(mask, paper, scaleLength(mask, OUTLINE_WIDTH_FRACTION)), (startIndex, endIndex, y) => {
+    forEachRun(interior, (startIndex, endIndex, y) => {
         for (let index = startIndex; index < endIndex; index++) {
             output[index] = color | (alphas[measureDarkness(index, y)] << 24);
         }
@@ -48,8 +48,10 @@ export function renderLine(analysis) {
             output[index] = color | (coverage[index] << 24);
         }
     });
-    if (analysis.paper.isSolid.includes(1)) {
-        shadeSolidAreas(output, color, analysis);
+    if (!analysis.paper.isSolid.includes(1)) {
+        return { pixels: output, mask };
     }
-    return { pixels: output, mask };
+    const interior = closeGrain(mask, analysis.paper, scaleLength(mask, OUTLINE_WIDTH_FRACTION));
+    shadeSolidAreas(output, color, interior, analysis);
+    return { pixels: output, mask: uniteMasks(mask, interior) };
 }

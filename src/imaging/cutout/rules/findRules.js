@@ -64,14 +64,13 @@ function isFold({ hits, hitShare, contrast }, image) {
  * Finds the lines that belong to the sheet. Printed rules and grids are faint, cross the whole sheet and repeat at
  * even intervals; a fold is alone, but fainter and dead straight.
  *
- * Returns null if there are none, and otherwise their median `contrast`, the contrast `limits` that they explain per
- * pixel, and `isRule` for the cells whose darkest sample they explain.
+ * Returns null if there are none, and otherwise the median `contrast` of the rules (0 for folds alone), the contrast
+ * `limits` that the lines explain per pixel, and `isRule` for the cells whose darkest sample they explain.
  */
 export function findRules(image, { darkestIndices }, paper, cellContrast) {
     const families = [false, true].map((isVertical) => findFaintLines(image, paper, isVertical));
-    const lines = families.some(isEvenlySpaced)
-        ? families.flat()
-        : families.flat().filter((line) => isFold(line, image));
+    const isRuled = families.some(isEvenlySpaced);
+    const lines = families.flat().filter((line) => isRuled || isFold(line, image));
     if (lines.length === 0) {
         return null;
     }
@@ -81,5 +80,5 @@ export function findRules(image, { darkestIndices }, paper, cellContrast) {
     const isRule = cellContrast.map((sampleContrast, index) =>
         sampleContrast < limits[darkestIndices[index]] ? 1 : 0,
     );
-    return { contrast: families.some(isEvenlySpaced) ? contrast : 0, limits, isRule };
+    return { contrast: isRuled ? contrast : 0, limits, isRule };
 }

@@ -1,66 +1,34 @@
-// Coordinates are (u, v): u runs along the axis being searched and v across it. One code path serves both axes.
-import { scaleLength } from '../pixels.js';
+// Coordinates (u, v) and ridge depths are those of createRidgeView.
+import { createRidgeView } from './createRidgeView.js';
 
-const RIDGE_RADIUS_FRACTION = 0.004;
-const MIN_RIDGE_RADIUS_PX = 2;
-const STEP_FRACTION = 0.012;
-const MIN_STEP_PX = 5;
-const SCAN_POSITIONS = [0.5, 0.28, 0.72, 0.08, 0.92];
-// Ridge depths are in 1/256 of the brightness beside the line.
+// Fractions of the searched axis.
+const SCAN_POSITIONS = [0.5, 0.25, 0.75, 0.05, 0.95];
 const MIN_SEED_DEPTH = 9;
-const MIN_RIDGE_DEPTH = 5;
+const MIN_RIDGE_DEPTH = 4;
 const MAX_SEED_DEPTH = 140;
 // A ridge this much deeper than at the seed is a stroke on the line, which would lead the trace astray.
 const INK_PER_SEED_DEPTH = 1.5;
 const INK_DEPTH_MARGIN = 20;
 const SLOPE_BASELINE_STEPS = 16;
 const MAX_EXCESS_MISSES = 2;
-const MIN_HIT_COUNT = 10;
-const MIN_HIT_SHARE = 0.7;
+const MIN_HIT_COUNT = 6;
+const MIN_HIT_SHARE = 0.66;
 
-function createView({ width, height, pixels }, isVertical, isHidden) {
-    const vStride = isVertical ? 1 : width;
-    const uStride = isVertical ? width : 1;
-    const vCount = isVertical ? width : height;
-    const radius = Math.max(MIN_RIDGE_RADIUS_PX, scaleLength({ width, height }, RIDGE_RADIUS_FRACTION));
-    const reach = radius * vStride;
-    const getLevel = (pixel) => (pixel & 255) + ((pixel >> 8) & 255);
-    return {
-        uCount: isVertical ? height : width,
-        vCount,
-        step: Math.max(MIN_STEP_PX, scaleLength({ width, height }, STEP_FRACTION)),
-        isVisible: (u, v) => v >= 0 && v < vCount && !(isVertical ? isHidden(v, u) : isHidden(u, v)),
-        measureDepth(u, v) {
-            if (v < 0 || v >= vCount) {
-                return 0;
-            }
-            const index = u * uStride + v * vStride;
-            const before = getLevel(pixels[v >= radius ? index - reach : index + reach]);
-            const after = getLevel(pixels[v + radius < vCount ? index + reach : index - reach]);
-            const side = before < after ? before : after;
-            return (((side - getLevel(pixels[index])) << 8) / (side + 1)) | 0;
-        },
-    };
-}
-
-function findSlope({ step, measureDepth }, u, v) {
-    const halfStep = step >> 1;
-    let bestDepth = Math.max(MIN_RIDGE_DEPTH, measureDepth(u, v) / 3);
+// The slope along which the shallowest probe around the seed is deepest, or null if the ridge is not straight.
+function findSlope({ step, measureDepth }, seed) {
+    const reach = 2 * step;
+    const probeDistances = [reach, -reach, step, -step, step >> 1, -(step >> 1)];
+    let bestDepth = Math.max(MIN_RIDGE_DEPTH, seed.depth / 3);
     let bestSlope = null;
-    for (let rise = -2 * step; rise <= 2 * step; rise++) {
-        let depth = measureDepth(u + 2 * step, v + rise);
+    for (let rise = -reach; rise <= reach; rise++) {
+        let depth = MAX_SEED_DEPTH;
+        for (let probeIndex = 0; probeIndex < probeDistances.length && depth > bestDepth; probeIndex++) {
+            const distance = probeDistances[probeIndex];
+            depth = Math.min(depth, measureDepth(seed.u + distance, Math.round(seed.v + (rise * distance) / reach)));
+        }
         if (depth > bestDepth) {
-            const slope = rise / (2 * step);
-            for (const distance of [-2 * step, -step, step, -halfStep, halfStep]) {
-                depth =
-                    depth > bestDepth
-                        ? Math.min(depth, measureDepth(u + distance, Math.round(v + slope * distance)))
-                        : 0;
-            }
-            if (depth > bestDepth) {
-                bestDepth = depth;
-                bestSlope = slope;
-            }
+            bestDepth = depth;
+            bestSlope = rise / reach;
         }
     }
     return bestSlope;
@@ -74,28 +42,29 @@ function findRidge({ measureDepth }, u, v) {
     return Math.max(before, center, after) >= MIN_RIDGE_DEPTH ? v + (after - before) / (before + center + after) : null;
 }
 
-const isUnderInk = ({ measureDepth }, u, v, maxDepth) =>
-    measureDepth(u, v - 1) > maxDepth || measureDepth(u, v + 1) > maxDepth;
+// Ink on the line deepens the ridge, and ink beside it makes the depth negative.
+function isNearInk({ measureDepth }, u, v, maxDepth) {
+    const depth = Math.max(measureDepth(u, v - 1), measureDepth(u, v + 1));
+    return depth > maxDepth || depth < -INK_DEPTH_MARGIN;
+}
 
 // Follows a ridge from `seed` to the frame, straight through whatever hides it.
 function followRidge(view, seed, seedSlope, step) {
     const hits = [seed];
+    const firstAnchor = { u: seed.u - 2 * step, v: seed.v - 2 * step * seedSlope };
     let slope = seedSlope;
     let missCount = 0;
-    const maxDepth = INK_PER_SEED_DEPTH * view.measureDepth(seed.u, seed.v) + INK_DEPTH_MARGIN;
+    const maxDepth = INK_PER_SEED_DEPTH * seed.depth + INK_DEPTH_MARGIN;
     for (let u = seed.u + step; u >= 0 && u < view.uCount; u += step) {
         const last = hits[hits.length - 1];
         const predicted = last.v + slope * (u - last.u);
-        if (!view.isVisible(u, Math.round(predicted)) || isUnderInk(view, u, Math.round(predicted), maxDepth)) {
+        if (!view.isVisible(u, Math.round(predicted)) || isNearInk(view, u, Math.round(predicted), maxDepth)) {
             continue;
         }
         const measured = findRidge(view, u, Math.round(predicted));
         if (measured !== null) {
             const v = (measured + predicted) / 2;
-            const anchor = hits[hits.length - SLOPE_BASELINE_STEPS] ?? {
-                u: seed.u - 2 * step,
-                v: seed.v - 2 * step * seedSlope,
-            };
+            const anchor = hits[hits.length - SLOPE_BASELINE_STEPS] ?? firstAnchor;
             slope = (v - anchor.v) / (u - anchor.u);
             hits.push({ u, v });
         } else if (++missCount > hits.length + MAX_EXCESS_MISSES) {
@@ -108,7 +77,7 @@ function followRidge(view, seed, seedSlope, step) {
 }
 
 function traceLine(view, seed) {
-    const slope = findSlope(view, seed.u, seed.v);
+    const slope = findSlope(view, seed);
     const backward = slope === null ? null : followRidge(view, seed, slope, -view.step);
     const forward = backward && followRidge(view, seed, slope, view.step);
     if (!forward) {
@@ -135,7 +104,7 @@ export function interpolateLine(points, u) {
  * where it was seen, their `hitShare` of its visible length, and `points`, the hits extended from frame to frame.
  */
 export function traceLines(image, isVertical, isHidden) {
-    const view = createView(image, isVertical, isHidden);
+    const view = createRidgeView(image, isVertical, isHidden);
     const { uCount, vCount, step, measureDepth, isVisible } = view;
     const lines = [];
     const scanColumns = SCAN_POSITIONS.map((position) => Math.round(position * uCount));
@@ -151,7 +120,7 @@ export function traceLines(image, isVertical, isHidden) {
                 !isTraced[v] &&
                 depth >= measureDepth(u, v + 1) &&
                 isVisible(u, v);
-            const line = isSeed && traceLine(view, { u, v });
+            const line = isSeed && traceLine(view, { u, v: findRidge(view, u, v), depth });
             if (line) {
                 lines.push({ ...line, isVertical });
                 markTraced(v);

@@ -11,7 +11,7 @@ function fillEllipse(context, color, ...geometry) {
     context.fill();
 }
 
-/** Returns a canvas of wooden planks. A blue dot at its center shows whether a doodle stays on its spot. */
+/** Returns a canvas of wooden planks, with a blue marker at its center and a red one beyond it to the right. */
 export function drawTabletop() {
     const canvas = new OffscreenCanvas(TEXTURE_SIDE_PX, TEXTURE_SIDE_PX);
     const context = canvas.getContext('2d', { willReadFrequently: true });
@@ -47,5 +47,6 @@ export function drawTabletop() {
         );
     }
     fillEllipse(context, '#1040ff', TABLE_SIDE_METERS / 2, TABLE_SIDE_METERS / 2, 0.012, 0.012, 0);
+    fillEllipse(context, '#ff1040', TABLE_SIDE_METERS / 2 + 0.1, TABLE_SIDE_METERS / 2 - 0.6, 0.012, 0.012, 0);
     return canvas;
 }

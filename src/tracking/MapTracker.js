@@ -1,146 +1,124 @@
-import { Vector3 } from 'three';
-import { PlaneCamera } from './geometry/PlaneCamera.js';
-import { addYaw, computeYawDifference } from './geometry/rotations.js';
-import { createSimilarity, transformCamera } from './geometry/similarity.js';
+import { computeYawDifference } from './geometry/rotations.js';
+import { createSimilarity } from './geometry/similarity.js';
 import { copyPyramid } from './image/pyramid.js';
 import { createKeyframe } from './map/createKeyframe.js';
 import { shouldAddKeyframe } from './map/keyframePolicy.js';
+import { recordEstimate } from './map/Landmark.js';
 import { SurfaceMap } from './map/SurfaceMap.js';
-import { estimatePoseCoarseToFine, estimatePoseFine } from './pose/estimatePose.js';
-import { selectLandmarks } from './pose/selectLandmarks.js';
-import { solvePose } from './pose/solvePose.js';
-import { relocalize } from './search/relocalize.js';
-import { searchPosition } from './search/searchPosition.js';
+import { followCamera } from './pose/followCamera.js';
+import { MotionModel } from './pose/MotionModel.js';
+import { refitCamera } from './pose/refitCamera.js';
+import { LoopDetector } from './search/LoopDetector.js';
+import { Relocalizer } from './search/Relocalizer.js';
 
-const VELOCITY_DECAY_MS = 200;
-const MIN_INLIER_COUNT = 7;
+// After this long without a pose, the last one no longer predicts the next.
+const MAX_PREDICTION_MS = 400;
 
-/** Follows the camera over one map, and extends the map as it goes. */
+/**
+ * Follows the camera over one map, and extends the map as it goes.
+ * A frame is { timestampMs, pyramid } with the fields of AttitudeHistory.getReading.
+ */
 export class MapTracker {
-    constructor(keyframe, frame, calibration) {
-        this.map = new SurfaceMap(keyframe, calibration);
-        this.camera = keyframe.camera;
-        this.pyramid = copyPyramid(frame.pyramid);
-        this.timestampMs = frame.timestampMs;
-        this.epoch = frame.attitudeEpoch;
-        this.velocity = new Vector3();
-        this.yawOffset = 0;
-        this.alignYaw(frame.attitude, 1);
+    constructor(firstKeyframe, calibration) {
+        this.map = new SurfaceMap(firstKeyframe, calibration);
+        this.motion = new MotionModel(firstKeyframe.camera, this.removeBias(firstKeyframe));
+        this.relocalizer = new Relocalizer();
+        this.loopDetector = new LoopDetector();
+        this.previousPyramid = copyPyramid(firstKeyframe.pyramid);
+        this.attitudeEpoch = firstKeyframe.attitudeEpoch;
         this.isLost = false;
-        this.attemptIndex = 0;
-        this.yawRange = 0;
-        this.inlierFraction = 1;
-        this.predictionError = 0;
+        /** Whether the latest pose follows from the one before, with no relocalization or map adjustment between. */
+        this.isContinuous = false;
     }
 
-    getOrientation(attitude) {
-        return addYaw(attitude, this.yawOffset).multiply(this.map.calibration.attitudeBias);
+    /** Returns the tracked camera or, while lost, its last position with the orientation of `frame.attitude`. */
+    getCamera(frame) {
+        return this.isLost ? this.motion.predictCamera(this.removeBias(frame)) : this.motion.camera;
     }
 
-    alignYaw(attitude, gain) {
-        this.yawOffset += gain * computeYawDifference(this.getOrientation(attitude), this.camera.quaternion);
+    getTimeSincePoseMs(frame) {
+        return frame.timestampMs - this.motion.timestampMs;
     }
 
-    moveCameraTo(position) {
-        const similarity = createSimilarity(this.camera.position, position, position.y / this.camera.position.y, 0);
+    /** Moves, turns and scales the map so that the tracked camera has the position and yaw of `target`. */
+    alignWorld(target) {
+        const { position, quaternion } = this.motion.camera;
+        const yawRadians = computeYawDifference(quaternion, target.quaternion);
+        const similarity = createSimilarity(position, target.position, target.position.y / position.y, yawRadians);
         this.map.applySimilarity(similarity);
-        this.camera = transformCamera(this.camera, similarity);
-        this.velocity.multiplyScalar(similarity.scale);
+        this.motion.applySimilarity(similarity);
+    }
+
+    /** After a gap in the attitude its yaw origin is unknown. The first guess is that the user has not turned. */
+    checkAttitude(frame) {
+        if (frame.attitudeEpoch !== this.attitudeEpoch) {
+            this.attitudeEpoch = frame.attitudeEpoch;
+            this.motion.resetCamera(this.motion.camera, this.removeBias(frame));
+            this.relocalizer.restartSearch({ isYawKnown: false });
+            this.markLost();
+        } else if (!frame.hasAttitude) {
+            this.markLost();
+        }
     }
 
     trackFrame(frame) {
-        if (frame.attitudeEpoch !== this.epoch) {
-            this.epoch = frame.attitudeEpoch;
-            this.alignYaw(frame.attitude, 1);
-            this.yawRange = 1;
-        }
-        const elapsedMs = Math.max(1, frame.timestampMs - this.timestampMs);
-        const position = this.camera.position
-            .clone()
-            .addScaledVector(
-                this.velocity,
-                this.isLost ? 0 : VELOCITY_DECAY_MS * (1 - Math.exp(-elapsedMs / VELOCITY_DECAY_MS)),
-            );
-        position.y = Math.max(position.y, this.camera.position.y / 2);
-        const prior = {
-            camera: new PlaneCamera(this.camera.lens, position, this.getOrientation(frame.attitude)),
-            rotationSigma: frame.attitudeSigma * 1,
-        };
-        let estimate = elapsedMs < 400 ? this.followCamera(frame, prior) : null;
-        for (let count = 0; !estimate && count < 2; count++) {
-            estimate = relocalize(this.map.keyframes, frame, prior.camera, {
-                attemptIndex: this.attemptIndex++,
-                yawRange: this.yawRange,
-            });
-        }
-        const wasLost = this.isLost;
-        this.isLost = !estimate;
+        const predicted = this.motion.predictCamera(this.removeBias(frame));
+        const followed = this.followPrediction(frame, predicted);
+        const estimate = followed
+            ? this.closeLoop(frame, followed)
+            : this.relocalizer.locateCamera(this.map.keyframes, frame, predicted);
         if (!estimate) {
+            this.markLost();
             return;
         }
-        const { inliers, landmarks } = estimate;
-        const target = estimate.camera.computeTarget();
-        const a = prior.camera.projectPoint(target),
-            b = estimate.camera.projectPoint(target);
-        this.predictionError = Math.max(this.predictionError * 0.7, a && b ? Math.hypot(a.x - b.x, a.y - b.y) : 10);
-        this.velocity
-            .subVectors(estimate.camera.position, this.camera.position)
-            .divideScalar(wasLost ? Infinity : elapsedMs);
-        this.camera = estimate.camera;
-        this.timestampMs = frame.timestampMs;
-        this.inlierFraction = inliers.length / landmarks.length;
-        copyPyramid(frame.pyramid, this.pyramid);
-        const found = new Set(inliers.map(({ landmark }) => landmark));
-        landmarks.forEach((landmark) =>
-            found.has(landmark) ? landmark.recordInlier(this.camera) : landmark.recordFailure(frame.timestampMs),
-        );
-        this.hasMapChanged = false;
-        if (shouldAddKeyframe(this.map.keyframes, estimate)) {
-            this.map.addKeyframe(createKeyframe(frame, this.camera, inliers));
-        } else if (this.map.refineKeyframes()) {
-            const { lens } = this.map.calibration;
-            const pos = this.camera.position
-                .clone()
-                .addScaledVector(
-                    this.camera.forward,
-                    this.camera.computeDistance(target) * (1 - lens.focalLength / this.camera.lens.focalLength),
-                );
-            const camera = new PlaneCamera(lens, pos, this.camera.quaternion);
-            this.camera = solvePose(inliers, camera, {
-                ...prior,
-                camera: new PlaneCamera(lens, pos, this.getOrientation(frame.attitude)),
-            }).camera;
-            this.hasMapChanged = true;
+        this.isLost = false;
+        this.isContinuous = estimate === followed;
+        this.relocalizer.restartSearch({ isYawKnown: true });
+        copyPyramid(frame.pyramid, this.previousPyramid);
+        if (this.isContinuous) {
+            this.motion.updateCamera(estimate.camera, this.removeBias(frame));
+            this.updateMap(frame, estimate);
+        } else {
+            this.motion.resetCamera(estimate.camera, this.removeBias(frame));
+            this.map.clearFailures();
         }
-        this.alignYaw(frame.attitude, wasLost || this.yawRange ? 1 : 0.2);
-        this.attemptIndex = 0;
-        this.yawRange = 0;
     }
 
-    followCamera(frame, prior) {
-        const select = (camera) => selectLandmarks(this.map.keyframes, camera, frame.timestampMs);
-        const landmarks = select(prior.camera);
-        const attempts = [
-            () => this.predictionError < 1.5 && !this.isLost && estimatePoseFine(landmarks, frame, prior),
-            () => estimatePoseCoarseToFine(landmarks, frame, prior),
-            () => {
-                const camera = searchPosition(this, frame.pyramid, prior.camera, 10);
-                return camera && estimatePoseCoarseToFine(select(camera), frame, { ...prior, camera });
-            },
-        ];
-        let best = null;
-        for (const attempt of attempts) {
-            const estimate = attempt();
-            if (estimate && estimate.inliers.length > (best?.inliers.length ?? 0)) {
-                best = estimate;
-                if (
-                    best.inliers.length >=
-                    Math.max(MIN_INLIER_COUNT, Math.max(0.5, 0.8 * this.inlierFraction) * best.landmarks.length)
-                ) {
-                    break;
-                }
-            }
+    followPrediction(frame, predicted) {
+        if (!this.relocalizer.isYawKnown || this.getTimeSincePoseMs(frame) > MAX_PREDICTION_MS) {
+            return null;
         }
-        return best && best.inliers.length >= Math.max(MIN_INLIER_COUNT, 0.3 * best.landmarks.length) ? best : null;
+        const previousView = { pyramid: this.previousPyramid, camera: this.motion.camera };
+        return followCamera(this.map.keyframes, frame, { predicted, previousView, isSteady: this.motion.isSteady });
+    }
+
+    /** Returns `estimate`, or a corrected one after removing the keyframes that have drifted. */
+    closeLoop(frame, estimate) {
+        const loop = this.loopDetector.detectLoop(this.map.keyframes, frame, estimate);
+        if (loop) {
+            this.map.retainKeyframes(loop.keyframes);
+        }
+        return loop?.estimate ?? estimate;
+    }
+
+    /** Does at most one expensive job in a frame. */
+    updateMap(frame, estimate) {
+        recordEstimate(estimate, frame.timestampMs);
+        if (shouldAddKeyframe(this.map.keyframes, frame, estimate)) {
+            this.map.addKeyframe(createKeyframe(frame, estimate.camera, estimate.inliers));
+        } else if (this.map.refineKeyframes()) {
+            this.motion.replaceCamera(refitCamera(frame, estimate, this.map.calibration.lens), this.removeBias(frame));
+            this.isContinuous = false;
+        }
+    }
+
+    markLost() {
+        this.isLost = true;
+        this.isContinuous = false;
+        this.motion.stopMotion();
+    }
+
+    removeBias(frame) {
+        return { ...frame, attitude: frame.attitude.clone().multiply(this.map.calibration.attitudeBias) };
     }
 }

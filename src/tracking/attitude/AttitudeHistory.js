@@ -1,4 +1,4 @@
-import { Quaternion } from 'three';
+import { MathUtils, Quaternion } from 'three';
 import { computeRotationVector } from '../geometry/rotations.js';
 
 const MAX_SAMPLE_COUNT = 128;
@@ -8,6 +8,13 @@ const MAX_GAP_MS = 400;
 const MAX_SPEED_RADIANS_PER_MS = 0.02;
 const MAX_STEP_RADIANS = 0.2;
 const VELOCITY_SPAN_MS = 40;
+
+const NOISE_SIGMA_RADIANS = 0.002;
+const TIMESTAMP_SIGMA_MS = 8;
+// A turn's axis changes too, so a small part of the timing error falls on the other axes.
+const OFF_AXIS_SIGMA_MS = 1;
+// How fast a hand departs from the interpolated attitude where samples are sparse or late.
+const SWAY_RADIANS_PER_MS = 0.0002;
 
 /** The latest attitude samples, interpolated in time. */
 export class AttitudeHistory {
@@ -37,23 +44,33 @@ export class AttitudeHistory {
         }
     }
 
-    /** Returns whether the samples are recent enough to describe `timestampMs`. */
-    hasSampleNear(timestampMs) {
-        return Math.abs(timestampMs - this.samples[this.samples.length - 1]?.timestampMs) <= MAX_GAP_MS;
+    /**
+     * Returns the attitude at `timestampMs` with its uncertainty, in radians: `attitudeSigma` about every axis, and the
+     * rotation vector `timingError`, in the camera's axes, that one standard deviation of the timestamp causes.
+     */
+    getReading(timestampMs) {
+        const distanceMs = Math.min(
+            ...this.findNeighbors(timestampMs).map((sample) => Math.abs(sample.timestampMs - timestampMs)),
+        );
+        const unsampledMs = MathUtils.clamp(distanceMs - TIMESTAMP_SIGMA_MS, 0, MAX_GAP_MS);
+        const velocity = this.getAngularVelocity(timestampMs);
+        return {
+            hasAttitude: distanceMs <= MAX_GAP_MS,
+            attitude: this.getAttitude(timestampMs),
+            attitudeEpoch: this.epoch,
+            attitudeSigma:
+                NOISE_SIGMA_RADIANS + OFF_AXIS_SIGMA_MS * velocity.length() + SWAY_RADIANS_PER_MS * unsampledMs,
+            angularSpeed: velocity.length(),
+            timingError: velocity.clone().multiplyScalar(TIMESTAMP_SIGMA_MS + unsampledMs),
+        };
     }
 
     /** Returns the attitude at `timestampMs`: the nearest sample outside their range, and the identity without any. */
     getAttitude(timestampMs) {
-        const { samples } = this;
-        if (samples.length < 2) {
-            return samples[0]?.quaternion.clone() ?? new Quaternion();
+        const [start, end] = this.findNeighbors(timestampMs);
+        if (!end) {
+            return start?.quaternion.clone() ?? new Quaternion();
         }
-        let index = samples.length - 2;
-        while (index > 0 && samples[index].timestampMs > timestampMs) {
-            index--;
-        }
-        const start = samples[index];
-        const end = samples[index + 1];
         const fraction = (timestampMs - start.timestampMs) / (end.timestampMs - start.timestampMs);
         return start.quaternion.clone().slerp(end.quaternion, fraction > 0 ? Math.min(fraction, 1) : 0);
     }
@@ -63,6 +80,16 @@ export class AttitudeHistory {
         const start = this.getAttitude(timestampMs - VELOCITY_SPAN_MS / 2);
         const end = this.getAttitude(timestampMs + VELOCITY_SPAN_MS / 2);
         return computeRotationVector(start, end).applyQuaternion(start.invert()).divideScalar(VELOCITY_SPAN_MS);
+    }
+
+    /** Returns the two samples around `timestampMs`, the nearest two outside their range, or fewer if no more exist. */
+    findNeighbors(timestampMs) {
+        const { samples } = this;
+        let index = Math.max(0, samples.length - 2);
+        while (index > 0 && samples[index].timestampMs > timestampMs) {
+            index--;
+        }
+        return samples.slice(index, index + 2);
     }
 }
 

@@ -20,12 +20,12 @@ export class FrameDelayEstimator {
         this.recentFrames = [];
     }
 
-    /** Call when the next visual orientation is not comparable with the earlier ones. */
-    clearFrames() {
-        this.recentFrames = [];
-    }
-
+    /** A null `visualOrientation` marks a discontinuity: frames before it are not compared with frames after it. */
     addFrame(timestampMs, visualOrientation) {
+        if (!visualOrientation) {
+            this.recentFrames = [];
+            return;
+        }
         // With the true delay, the rotation from the sensor's world to the map's world is constant.
         const offsets = CANDIDATE_DELAYS_MS.map((delayMs) =>
             this.attitudeHistory

@@ -1,7 +1,6 @@
-import { Matrix3, Quaternion, Vector3 } from 'three';
+import { Matrix3, Vector3 } from 'three';
 import { createRotation } from './rotations.js';
 
-const MIN_DEPTH_METERS = 1e-3;
 // sin(30 degrees). Flatter rays meet the plane too far away to represent a view.
 const MIN_TARGET_RAY_SINE = 0.5;
 
@@ -11,7 +10,7 @@ const MIN_TARGET_RAY_SINE = 0.5;
  */
 export class PlaneCamera {
     /** `lens` is { width, height, focalLength } in pixels; `quaternion` is camera-to-world. */
-    constructor(lens, position, quaternion = new Quaternion()) {
+    constructor(lens, position, quaternion) {
         this.lens = lens;
         this.position = position;
         this.quaternion = quaternion;
@@ -34,7 +33,7 @@ export class PlaneCamera {
         const y = -position.y;
         const z = point.z - position.z;
         const depth = forward.x * x + forward.y * y + forward.z * z;
-        if (!(depth > MIN_DEPTH_METERS)) {
+        if (!(depth > 0)) {
             return null;
         }
         const scale = lens.focalLength / depth;

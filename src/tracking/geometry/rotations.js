@@ -10,7 +10,7 @@ export function createRotation(x, y, z) {
 }
 
 /** Returns the rotation about the world's axes that turns orientation `start` into `end`. */
-const computeDifference = (start, end) => start.clone().invert().premultiply(end);
+export const computeDifference = (start, end) => start.clone().invert().premultiply(end);
 
 /** Returns the rotation vector, in world axes and radians, of the shortest turn from `start` to `end`. */
 export function computeRotationVector(start, end) {

@@ -1,4 +1,4 @@
-import { PATCH_AREA, PATCH_SIZE } from './createPatch.js';
+import { MIN_PATCH_LENGTH, PATCH_AREA, PATCH_SIZE } from './createPatch.js';
 
 const MAX_ITERATION_COUNT = 5;
 // Both in pixels of the searched level.
@@ -65,5 +65,7 @@ function correlatePatch({ width, height, scale, pixels }, { values, gradientsX, 
         }
     }
     const length = Math.sqrt(squareSum - (sum * sum) / PATCH_AREA);
-    return length > 1e-3 ? { correlation: valueProduct / length, x: productX / length, y: productY / length } : null;
+    return length > MIN_PATCH_LENGTH
+        ? { correlation: valueProduct / length, x: productX / length, y: productY / length }
+        : null;
 }

@@ -8,14 +8,17 @@ const BLOCKS_PER_SIDE = 4;
 const WINDOW_SIZE = BLOCK_SIZE * BLOCKS_PER_SIDE;
 const BORDER_PIXELS = 2;
 // An edge fixes one coordinate and a corner two, so a corner wins unless the edge is much stronger.
-const EDGE_SCORE_WEIGHT = 0.05;
+const EDGE_SCORE_WEIGHT = 0.02;
+// The share of a level's noise variance, as plain averaging would leave it, that reaches the smoothed gradients.
+const GRADIENT_NOISE_GAIN = 0.2;
 const MIN_SIGNAL_TO_NOISE = 4;
 // In squared gray levels per pixel. It rejects the banding of smooth shading in a denoised picture.
 const MIN_GRADIENT_VARIANCE = 0.6;
 
 /**
- * Shi-Tomasi detector: returns the frame pixel of the best patch of `image` near the frame pixel `center`, or null
- * if none has more texture than the frame's noise, of standard deviation `noiseSigma`, accounts for.
+ * Shi-Tomasi detector: returns the best patch { pixel, cornerness } of `image` near the frame pixel `center`, or null
+ * if none has more texture than the frame's noise, of standard deviation `noiseSigma`, accounts for. Cornerness is 0
+ * on a straight edge and 1 where the texture is equally strong in all directions.
  */
 export function findFeature(image, center, noiseSigma) {
     const { width, height, scale } = image;
@@ -27,9 +30,10 @@ export function findFeature(image, center, noiseSigma) {
         );
     const candidates = listCandidates(image, getWindowStart(center.x, width), getWindowStart(center.y, height));
     const best = candidates.reduce((first, second) => (second.score > first.score ? second : first));
-    const noiseGradientVariance = (noiseSigma / scale) ** 2 / 2;
+    const noiseGradientVariance = (noiseSigma / scale) ** 2 * GRADIENT_NOISE_GAIN;
     const minVariance = Math.max(MIN_GRADIENT_VARIANCE, MIN_SIGNAL_TO_NOISE * noiseGradientVariance);
-    return best.variance > minVariance ? { x: best.x * scale, y: best.y * scale } : null;
+    const cornerness = Math.max(0, best.minor - noiseGradientVariance) / best.major;
+    return best.major > minVariance ? { pixel: { x: best.x * scale, y: best.y * scale }, cornerness } : null;
 }
 
 function listCandidates(image, left, top) {
@@ -44,7 +48,7 @@ function listCandidates(image, left, top) {
                 const above = index - BLOCKS_PER_SIDE;
                 const patchBlocks = [blocks[above - 1], blocks[above], blocks[index - 1], blocks[index]];
                 const { major, minor } = computeGradientCovariance(patchBlocks);
-                candidates.push({ x, y, variance: major, score: minor + EDGE_SCORE_WEIGHT * major });
+                candidates.push({ x, y, major, minor, score: minor + EDGE_SCORE_WEIGHT * major });
             }
         }
     }

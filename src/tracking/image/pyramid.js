@@ -1,6 +1,8 @@
 // A pyramid is an array of images { width, height, scale, pixels }. Level 0 is the frame, each further level is half
 // as large, and `scale` is the size of a level's pixel in frame pixels.
-export const LEVEL_COUNT = 4;
+import { halveImage } from './halveImage.js';
+
+const LEVEL_COUNT = 4;
 
 export function createPyramid({ width, height }) {
     return Array.from({ length: LEVEL_COUNT }, (_, level) => ({
@@ -42,18 +44,4 @@ export function sampleImage({ width, height, scale, pixels }, frameX, frameY) {
     const top = pixels[index] + (pixels[index + 1] - pixels[index]) * (x - column);
     const bottom = pixels[index + width] + (pixels[index + width + 1] - pixels[index + width]) * (x - column);
     return top + (bottom - top) * (y - row);
-}
-
-/** 2x2 box filter. */
-function halveImage({ width: sourceWidth, pixels: source }, { width, height, pixels }) {
-    for (let row = 0; row < height; row++) {
-        let top = 2 * row * sourceWidth;
-        let bottom = top + sourceWidth;
-        const rowEnd = (row + 1) * width;
-        for (let index = row * width; index < rowEnd; index++) {
-            pixels[index] = (source[top] + source[top + 1] + source[bottom] + source[bottom + 1] + 2) >> 2;
-            top += 2;
-            bottom += 2;
-        }
-    }
 }

@@ -1,13 +1,19 @@
-import { fitSimilarity, transformCamera } from '../geometry/similarity.js';
+import { transformCamera } from '../geometry/similarity.js';
 import { adjustBundle } from './adjustBundle.js';
+import { anchorCameras } from './anchorCameras.js';
 import { findRedundantKeyframe, MAX_KEYFRAME_COUNT } from './keyframePolicy.js';
 
 const STEPS_PER_KEYFRAME = 2;
-const ANCHOR_RADIUS = 0.2;
+// An adjustment beyond these limits comes from wrong matches, and is discarded.
+const MAX_LOG_FOCAL_RATIO = 0.4;
+const MIN_RAY_SINE = 0.05;
 
 /** The keyframes of one surface, oldest first, and the calibration that fits them. */
 export class SurfaceMap {
-    /** `calibration` is { lens, nominalFocalLength, attitudeBias }. */
+    /**
+     * `calibration` is { lens, nominalFocalLength, attitudeBias }. The bias is the rotation from the camera's axes to
+     * the axes that the attitude sensor describes.
+     */
     constructor(firstKeyframe, calibration) {
         this.keyframes = [firstKeyframe];
         this.calibration = calibration;
@@ -17,61 +23,54 @@ export class SurfaceMap {
     addKeyframe(keyframe) {
         this.keyframes.push(keyframe);
         if (this.keyframes.length > MAX_KEYFRAME_COUNT) {
-            this.removeKeyframes([findRedundantKeyframe(this.keyframes)]);
+            const redundant = findRedundantKeyframe(this.keyframes);
+            this.retainKeyframes(this.keyframes.filter((other) => other !== redundant));
         }
         this.pendingStepCount = STEPS_PER_KEYFRAME;
     }
 
-    removeKeyframes(removed) {
-        this.keyframes = this.keyframes.filter((keyframe) => !removed.includes(keyframe));
-        for (const keyframe of this.keyframes) {
-            keyframe.observations = keyframe.observations.filter(
-                ({ landmark }) => !removed.includes(landmark.keyframe),
+    /** Removes every other keyframe, and the observations that would keep it in memory. */
+    retainKeyframes(keyframes) {
+        this.keyframes = keyframes;
+        for (const keyframe of keyframes) {
+            keyframe.observations = keyframe.observations.filter(({ landmark }) =>
+                keyframes.includes(landmark.keyframe),
             );
         }
+    }
+
+    clearFailures() {
+        this.keyframes.forEach(({ landmarks }) => landmarks.forEach((landmark) => landmark.clearFailures()));
     }
 
     applySimilarity(similarity) {
         this.setCameras(this.keyframes.map(({ camera }) => transformCamera(camera, similarity)));
     }
 
-    /** Runs one pending step of the bundle adjustment, if any. Returns whether the map changed. */
+    /** Runs one pending step of the bundle adjustment, to spread its cost over frames. Returns whether the map changed. */
     refineKeyframes() {
         if (this.pendingStepCount === 0) {
             return false;
         }
         this.pendingStepCount--;
         const adjusted = adjustBundle(this.keyframes, this.calibration);
-        if (
-            !adjusted ||
-            !adjusted.cameras.every(
-                (camera, i) =>
-                    camera.position.y > 0.01 &&
-                    this.keyframes[i].landmarks.every((l) => camera.intersectPlane(l.pixel, 0.02)),
-            )
-        ) {
-            return false;
+        const cameras =
+            adjusted && this.isPlausible(adjusted) && anchorCameras(adjusted.cameras, this.keyframes[0].camera);
+        if (cameras) {
+            this.calibration = adjusted.calibration;
+            this.setCameras(cameras);
         }
-        const sources = [],
-            targets = [];
-        this.keyframes.slice(0, 1).forEach(({ camera }, index) => {
-            const target = camera.computeTarget();
-            const radius = ANCHOR_RADIUS * camera.computeDistance(target);
-            for (const [x, z] of [
-                [1, 0],
-                [-1, 0],
-                [0, 1],
-                [0, -1],
-            ]) {
-                const point = { x: target.x + radius * x, z: target.z + radius * z };
-                targets.push(point);
-                sources.push(adjusted.cameras[index].intersectPlane(camera.projectPoint(point)));
-            }
-        });
-        const similarity = fitSimilarity(sources, targets);
-        this.calibration = adjusted.calibration;
-        this.setCameras(adjusted.cameras.map((camera) => transformCamera(camera, similarity)));
-        return true;
+        return Boolean(cameras);
+    }
+
+    isPlausible({ cameras, calibration: { lens, nominalFocalLength } }) {
+        const isAboveLandmarks = (camera, index) =>
+            camera.position.y > 0 &&
+            this.keyframes[index].landmarks.every(({ pixel }) => camera.intersectPlane(pixel, MIN_RAY_SINE));
+        return (
+            Math.abs(Math.log(lens.focalLength / nominalFocalLength)) < MAX_LOG_FOCAL_RATIO &&
+            cameras.every(isAboveLandmarks)
+        );
     }
 
     setCameras(cameras) {

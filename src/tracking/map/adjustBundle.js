@@ -17,6 +17,7 @@ const listPoseIndices = (keyframeIndex) => [0, 1, 2, 3, 4, 5].map((offset) => ge
 
 const LOG_FOCAL_SIGMA = 0.05;
 const BIAS_SIGMA_RADIANS = 0.012;
+const TILT_DRIFT_SIGMA_RADIANS = 0.003;
 // In standard deviations of a match.
 const ERROR_SCALE = 3;
 // Levenberg damping, in meters and radians. It fixes the similarity that the measurements leave open.
@@ -59,13 +60,14 @@ function applyStep(keyframes, calibration, step) {
 }
 
 /** Ties a keyframe's tilt, its rotation about the world's x and z, to its attitude sample. The yaw drifts and is free. */
-function addGravity(equations, { camera, attitude, attitudeSigma }, poseIndices, attitudeBias) {
+function addGravity(equations, { camera, attitude, attitudeSigma, timingError }, poseIndices, attitudeBias) {
     const measured = attitude.clone().multiply(attitudeBias);
     const aligned = addYaw(measured, computeYawDifference(measured, camera.quaternion));
     const residual = computeRotationVector(camera.quaternion, aligned);
+    const sigma = TILT_DRIFT_SIGMA_RADIANS + attitudeSigma + timingError.length();
     for (const [axis, rotationIndex] of Object.entries({ x: poseIndices[3], z: poseIndices[5] })) {
         const jacobian = [-camera.right[axis], camera.down[axis], camera.forward[axis], 1];
-        equations.addEquation([...BIAS_INDICES, rotationIndex], jacobian, residual[axis], attitudeSigma ** -2);
+        equations.addEquation([...BIAS_INDICES, rotationIndex], jacobian, residual[axis], sigma ** -2);
     }
 }
 
@@ -75,7 +77,7 @@ function addObservation(equations, camera, match, indices) {
     if (!pixel) {
         return;
     }
-    const weight = 1 * landmarkWeight * computeRobustWeight(computeError(match, pixel), ERROR_SCALE);
+    const weight = landmarkWeight * computeRobustWeight(computeError(match, pixel), ERROR_SCALE);
     for (const axis of match.axes) {
         const gradient = computePointGradient(camera, pixel, axis);
         const anchorGradient = computeAnchorGradient(keyframe.camera, point, gradient);

@@ -5,17 +5,16 @@ import { createGrid } from '../pose/grid.js';
 import { COARSE_LEVEL, FINE_LEVEL } from '../pose/matchLandmark.js';
 import { Landmark } from './Landmark.js';
 
-// sin(12 degrees). A flatter ray probably ends on a wall, and a small tilt error moves its plane point far.
-const MIN_RAY_SINE = 0.2;
+// About sin(15 degrees). A flatter ray probably ends on a wall, and a small tilt error moves its plane point far.
+const MIN_RAY_SINE = 0.25;
 
 /**
  * Returns a keyframe: a copy of `frame` as seen by `camera`, its `observations` (matches of older keyframes'
  * landmarks), and a new landmark in each textured grid cell that has no observation.
  */
 export function createKeyframe(frame, camera, observations = []) {
-    const { timestampMs, attitude, attitudeSigma } = frame;
     const pyramid = copyPyramid(frame.pyramid);
-    const keyframe = { timestampMs, attitude, attitudeSigma, pyramid, camera, observations, landmarks: [] };
+    const keyframe = { ...frame, pyramid, camera, observations, landmarks: [] };
     const grid = createGrid(camera.lens);
     const observedCells = new Set(observations.map(grid.getCellIndex));
     const noiseSigma = estimateNoise(pyramid[0]);
@@ -36,9 +35,9 @@ function detectLandmark(keyframe, cellCenter, noiseSigma) {
         return null;
     }
     for (let level = FINE_LEVEL; level <= COARSE_LEVEL; level++) {
-        const pixel = findFeature(keyframe.pyramid[level], cellCenter, noiseSigma);
-        if (pixel && isOnPlane(pixel)) {
-            return new Landmark(keyframe, pixel, level);
+        const feature = findFeature(keyframe.pyramid[level], cellCenter, noiseSigma);
+        if (feature && isOnPlane(feature.pixel)) {
+            return new Landmark(keyframe, { ...feature, level });
         }
     }
     return null;

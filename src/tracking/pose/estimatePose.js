@@ -3,26 +3,41 @@ import { solvePose } from './solvePose.js';
 
 const COARSE_LANDMARK_COUNT = 16;
 const MIN_COARSE_INLIER_COUNT = 4;
+const MIN_INLIER_COUNT = 7;
 
-function matchAndSolve(landmarks, frame, { camera, prior, level }) {
-    const matches = landmarks.map((landmark) => matchLandmark(landmark, frame.pyramid, camera, level)).filter(Boolean);
-    return { ...solvePose(matches, camera, prior), landmarks, matches };
+/**
+ * Matches `landmarks` in `frame` and solves for the pose, with `orientation` as its prior. `camera` must be right to
+ * about 3 frame pixels, or to 7 with `hasCoarsePass`, which first aligns a few landmarks at quarter resolution.
+ * Returns the estimate { camera, landmarks, matches, inliers }.
+ */
+export function estimatePose(landmarks, frame, { camera, orientation = camera.quaternion, hasCoarsePass = false }) {
+    const { attitudeSigma, timingError } = frame;
+    const prior = { position: camera.position, quaternion: orientation, attitudeSigma, timingError };
+    const matchAndSolve = (subset, start, level) => {
+        const matches = subset.map((landmark) => matchLandmark(landmark, frame, start, level)).filter(Boolean);
+        return { ...solvePose(matches, start, prior), landmarks: subset, matches };
+    };
+    const coarse = hasCoarsePass ? matchAndSolve(chooseCoarseLandmarks(landmarks), camera, COARSE_LEVEL) : null;
+    return matchAndSolve(landmarks, coarse && isWorthRefining(coarse) ? coarse.camera : camera, FINE_LEVEL);
 }
 
-/** Returns the estimate { camera, landmarks, inliers } for a `prior` whose camera is within about 3 frame pixels. */
-export function estimatePoseFine(landmarks, frame, prior, camera = prior.camera) {
-    return matchAndSolve(landmarks, frame, { camera, prior, level: FINE_LEVEL });
-}
+/** Returns whether `estimate` has enough inliers to be a better start than the pose that it started from. */
+export const isWorthRefining = (estimate) => estimate.inliers.length >= MIN_COARSE_INLIER_COUNT;
 
-/** As estimatePoseFine, after a pass with a few landmarks at quarter resolution that doubles the range. */
-export function estimatePoseCoarseToFine(landmarks, frame, prior) {
-    const stride = Math.max(1, Math.round(landmarks.length / COARSE_LANDMARK_COUNT));
-    const coarseLandmarks = landmarks.filter((_, index) => index % stride === 0);
-    const coarse = matchAndSolve(coarseLandmarks, frame, { camera: prior.camera, prior, level: COARSE_LEVEL });
-    return estimatePoseFine(
-        landmarks,
-        frame,
-        prior,
-        coarse.inliers.length >= MIN_COARSE_INLIER_COUNT ? coarse.camera : prior.camera,
+/** Returns how much evidence the inliers of `estimate` give for its pose. */
+export const computeSupport = (estimate) => sumEvidence(estimate.inliers.map(({ landmark }) => landmark));
+
+/** Returns whether `estimate` has enough inliers for a pose, with at least `fraction` of its landmarks' evidence. */
+export function hasInlierFraction(estimate, fraction) {
+    return (
+        estimate.inliers.length >= MIN_INLIER_COUNT &&
+        computeSupport(estimate) >= fraction * sumEvidence(estimate.landmarks)
     );
+}
+
+const sumEvidence = (landmarks) => landmarks.reduce((sum, { weight, distinctness }) => sum + weight * distinctness, 0);
+
+function chooseCoarseLandmarks(landmarks) {
+    const stride = Math.max(1, landmarks.length / COARSE_LANDMARK_COUNT);
+    return landmarks.filter((_, index) => index % stride < 1);
 }

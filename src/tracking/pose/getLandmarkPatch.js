@@ -26,7 +26,7 @@ function warpPatch({ keyframe, magnification }, camera, pixel, scale) {
     const homography = new Matrix3(scale, 0, pixel.x - radius, 0, scale, pixel.y - radius, 0, 0, 1)
         .premultiply(camera.getHomography().clone().invert())
         .premultiply(keyframe.camera.getHomography());
-    const footprintPixels = (1 * (scale * magnification)) / camera.computeMagnification(pixel.depth);
+    const footprintPixels = (scale * magnification) / camera.computeMagnification(pixel.depth);
     return createPatch(warpImage(keyframe.pyramid, homography, { size: BORDERED_PATCH_SIZE, footprintPixels }));
 }
 

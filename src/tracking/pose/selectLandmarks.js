@@ -6,17 +6,14 @@ const MARGIN_PIXELS = 10;
 const MIN_ZOOM = 0.35;
 const MAX_ZOOM = 3;
 
+function isInsideMargin({ x, y }, { width, height }) {
+    return x > MARGIN_PIXELS && x < width - MARGIN_PIXELS && y > MARGIN_PIXELS && y < height - MARGIN_PIXELS;
+}
+
 /** Returns the pixel at which `camera` can match `landmark`, or null if it is out of view, too near or too far. */
-export function projectLandmark(landmark, camera) {
-    const { width, height } = camera.lens;
+function projectLandmark(landmark, camera) {
     const pixel = camera.projectPoint(landmark.point);
-    if (
-        !pixel ||
-        pixel.x < MARGIN_PIXELS ||
-        pixel.x > width - MARGIN_PIXELS ||
-        pixel.y < MARGIN_PIXELS ||
-        pixel.y > height - MARGIN_PIXELS
-    ) {
+    if (!pixel || !isInsideMargin(pixel, camera.lens)) {
         return null;
     }
     const zoom = camera.computeMagnification(pixel.depth) / landmark.magnification;

@@ -36,7 +36,7 @@ export function renderSignMap(view, center, cellMeters) {
 function renderTopView({ pyramid, camera }, center, cellMeters) {
     const radius = (cellMeters * (BORDERED_SIZE - 1)) / 2;
     const cellToPlane = new Matrix3(cellMeters, 0, center.x - radius, 0, cellMeters, center.z - radius, 0, 0, 1);
-    const footprintPixels = 1 * cellMeters * camera.computeMagnification(camera.computeDistance(center));
+    const footprintPixels = cellMeters * camera.computeMagnification(camera.computeDistance(center));
     return warpImage(pyramid, cellToPlane.premultiply(camera.getHomography()), {
         size: BORDERED_SIZE,
         footprintPixels,

@@ -1,8 +1,8 @@
 import { SIGN_MAP_SIZE } from './renderSignMap.js';
 
-// Among equal peaks, as on tiles, the one nearest to the expected shift wins.
-const PENALTY_PER_CELL = 0.02;
-const MAX_PENALTY = 0.3;
+// A score is in standard deviations above chance.
+const MIN_SCORE = 4;
+const MIN_RELATIVE_SCORE = 0.6;
 
 const BIT_COUNTS = new Uint8Array(1 << 16);
 for (let value = 1; value < BIT_COUNTS.length; value++) {
@@ -10,23 +10,25 @@ for (let value = 1; value < BIT_COUNTS.length; value++) {
 }
 
 /**
- * Returns the shift { x, z, score }, up to `radius` cells on each axis, for which cell (column, row) of `current` best
- * matches cell (column + x, row + z) of `reference`. The score is in standard deviations above chance.
+ * Returns the shifts { x, z, score }, up to `radius` cells on each axis, at which cell (column, row) of the sign map
+ * `current` matches cell (column + x, row + z) of `reference`. They are the strong local maxima, strongest first.
  */
-export function correlateSignMaps(current, reference, { radius, expectedShift }) {
-    let best = { x: 0, z: 0, score: 0 };
+export function findCorrelationPeaks(current, reference, radius) {
+    const shifts = [];
     for (let z = -radius; z <= radius; z++) {
         for (let x = -radius; x <= radius; x++) {
-            const rawScore = scoreShift(current, reference, x, z);
-            if (rawScore > best.score) {
-                const distance = Math.hypot(x - expectedShift.x, z - expectedShift.z);
-                const score = rawScore * (1 - Math.min(PENALTY_PER_CELL * distance, MAX_PENALTY));
-                best = score > best.score ? { x, z, score } : best;
+            const score = scoreShift(current, reference, x, z);
+            if (score > MIN_SCORE) {
+                shifts.push({ x, z, score });
             }
         }
     }
-    return best;
+    shifts.sort((first, second) => second.score - first.score);
+    const strongShifts = shifts.filter(({ score }) => score > MIN_RELATIVE_SCORE * shifts[0].score);
+    return strongShifts.filter((shift) => strongShifts.find((other) => isAdjacent(shift, other)) === shift);
 }
+
+const isAdjacent = (first, second) => Math.abs(first.x - second.x) <= 1 && Math.abs(first.z - second.z) <= 1;
 
 /** Compares a row of 32 cells with one XOR. Each cell has one vote, so a hand's strong edges cannot dominate. */
 function scoreShift({ signs, masks }, { signs: referenceSigns, masks: referenceMasks }, x, z) {

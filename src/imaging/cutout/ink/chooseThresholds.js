@@ -6,7 +6,7 @@ const NOISE_QUANTILE = 0.3;
 const INK_QUANTILE = 0.75;
 
 // The floor is the contrast up to which a pixel is paper.
-const MIN_FLOOR = 12;
+const MIN_FLOOR = 14;
 const MIN_SCREEN_FLOOR = 22;
 const MAX_NOISE_FLOOR = 60;
 const FLOOR_PER_NOISE = 2.2;

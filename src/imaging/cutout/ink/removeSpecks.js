@@ -9,7 +9,7 @@ const MIN_DOT_FRACTION = 0.003;
 const MIN_DOT_CONTRAST = 60;
 const FRAGMENT_MASS_SHARE = 0.4;
 // The mean excess over the seed contrast that tells a faint stroke from a large smudge.
-const MIN_MEAN_EXCESS = 2;
+const MIN_MEAN_EXCESS = 1;
 const FRAME_MARGIN_FRACTION = 0.012;
 const TABLE_MARGIN_FRACTION = 0.03;
 const MIN_INNER_SHARE = 0.15;

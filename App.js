@@ -2,7 +2,6 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,8 +26,6 @@ import Tutorials from './src/screens/Tutorials.js';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-
-SplashScreen.preventAutoHideAsync();
 
 function Tabs() {
     return (
@@ -65,7 +62,7 @@ export default function App({ services }) {
         return null;
     }
     return (
-        <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
+        <GestureHandlerRootView>
             <SafeAreaProvider>
                 <ServicesProvider services={services}>
                     <StoreProvider store={store}>

@@ -3,7 +3,8 @@ import { GLView } from 'expo-gl';
 import { useEffect, useState } from 'react';
 import { createBitmapRenderer } from '../rendering/createBitmapRenderer.js';
 
-function BitmapSurface({ bitmap, changedRows, size }) {
+function BitmapSurface({ bitmapHandle, changedRows, size }) {
+    const bitmap = bitmapHandle.getBitmap();
     const [renderer, setRenderer] = useState(null);
 
     useEffect(() => {

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { extractCutout } from '../imaging/extractCutout.js';
 import { reduceBitmap } from '../imaging/reduceBitmap.js';
+import { createBitmapHandle } from '../utilities/createBitmapHandle.js';
 import { MIN_FOREGROUND_RATIO } from '../utilities/limits.js';
 import { waitForPaint } from '../utilities/timers.js';
 
@@ -13,7 +14,7 @@ const REDUCED_SIDE_PX = 256;
 export default function useCutout(photo, options) {
     const [result, setResult] = useState(null);
     const reducedPhoto = useMemo(
-        () => photo && options.isReduced && reduceBitmap(photo, REDUCED_SIDE_PX),
+        () => photo && options.isReduced && reduceBitmap(photo.getBitmap(), REDUCED_SIDE_PX),
         [photo, options.isReduced],
     );
 
@@ -24,7 +25,12 @@ export default function useCutout(photo, options) {
         let isCurrent = true;
         // Waiting for a frame on every slider move would let the next move cancel each reduced result.
         const start = reducedPhoto ? Promise.resolve() : waitForPaint();
-        start.then(() => isCurrent && setResult({ photo, options, ...extractCutout(reducedPhoto || photo, options) }));
+        start.then(() => {
+            if (isCurrent) {
+                const { bitmap, foregroundRatio } = extractCutout(reducedPhoto || photo.getBitmap(), options);
+                setResult({ photo, options, foregroundRatio, bitmapHandle: createBitmapHandle(bitmap) });
+            }
+        });
         return () => {
             isCurrent = false;
         };
@@ -32,5 +38,9 @@ export default function useCutout(photo, options) {
 
     const cutout = photo && result?.photo === photo ? result : null;
     const isFinal = cutout?.options === options && !options.isReduced;
-    return { bitmap: cutout?.bitmap, isFinal, isBlank: isFinal && cutout.foregroundRatio < MIN_FOREGROUND_RATIO };
+    return {
+        bitmapHandle: cutout?.bitmapHandle,
+        isFinal,
+        isBlank: isFinal && cutout.foregroundRatio < MIN_FOREGROUND_RATIO,
+    };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../components/ServicesProvider.js';
+import { createBitmapHandle } from '../utilities/createBitmapHandle.js';
 import { limitSize } from '../utilities/geometry.js';
 import { CAPTURE_SIDE_PX, MAX_PHOTO_MEGAPIXELS } from '../utilities/limits.js';
 import UserFacingError from '../utilities/UserFacingError.js';
@@ -15,7 +16,7 @@ function checkPhotoSize({ width, height }) {
     }
 }
 
-/** Gets the bitmap to cut out, from the camera or from the user's photos. */
+/** Gets the bitmap handle of the photo to cut out, from the camera or from the user's photos. */
 export default function usePhoto() {
     const { files, imageCodec, photoPicker } = useServices();
     const { busyLabel, runTask } = useTask();
@@ -23,9 +24,8 @@ export default function usePhoto() {
 
     async function decodePhoto(uri, getCropRect) {
         try {
-            setPhoto(
-                await imageCodec.decodeImage(uri, { getCropRect, getSize: (size) => limitSize(size, CAPTURE_SIDE_PX) }),
-            );
+            const getSize = (size) => limitSize(size, CAPTURE_SIDE_PX);
+            setPhoto(createBitmapHandle(await imageCodec.decodeImage(uri, { getCropRect, getSize })));
         } catch (cause) {
             throw new UserFacingError(`Decoding ${uri} failed`, 'The file is damaged or is not a picture.', { cause });
         } finally {

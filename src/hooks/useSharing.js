@@ -8,6 +8,7 @@ import { markVideoSavedToGallery } from '../store/videoThunks.js';
 import { createFrameDecoder } from '../utilities/createFrameDecoder.js';
 import { MAX_STORY_DURATION_SEC } from '../utilities/limits.js';
 import { createExportFileName } from '../utilities/names.js';
+import UserFacingError from '../utilities/UserFacingError.js';
 import useTask from './useTask.js';
 
 const SHARE_TASK = { label: 'Preparing…', errorSummary: 'Could not share' };
@@ -33,7 +34,14 @@ export default function useSharing() {
 
     const shareAnimation = (animation) =>
         runTask(SHARE_TASK, async (setLabel) => {
-            const bytes = await encodeGif(selectSpriteSource(store.getState(), 'animation', animation.id), {
+            const source = selectSpriteSource(store.getState(), 'animation', animation.id);
+            if (!source?.frames.every((frame) => files.hasFile(frame.imagePath))) {
+                throw new UserFacingError(
+                    `Animation ${animation.id} has a frame with no file`,
+                    'The picture of one of its frames is missing.',
+                );
+            }
+            const bytes = await encodeGif(source, {
                 decodeFrame: createFrameDecoder(services),
                 onProgress: (progress) => setLabel(`Making GIF… ${Math.round(progress * 100)}%`),
             });

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ICON_FONT } from '../components/Icon.js';
 import { openStore } from '../store/openStore.js';
@@ -11,18 +12,24 @@ const FONT_ASSETS = {
     ...ICON_FONT,
 };
 
-/** Returns the store once it and the fonts have loaded, and null before. */
+SplashScreen.preventAutoHideAsync();
+
+/** Returns the store once it and the fonts have loaded. Until then it returns null, under the splash screen. */
 export default function useStartup(services) {
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
     const [store, setStore] = useState(null);
+    const readyStore = areFontsLoaded || fontError ? store : null;
 
     useEffect(() => {
         openStore(services).then(setStore);
     }, [services]);
 
     useEffect(() => {
-        store?.dispatch(finishInterruptedClips());
-    }, [store]);
+        if (readyStore) {
+            SplashScreen.hide();
+            readyStore.dispatch(finishInterruptedClips());
+        }
+    }, [readyStore]);
 
-    return areFontsLoaded || fontError ? store : null;
+    return readyStore;
 }

@@ -54,7 +54,7 @@ export async function buildSprite({ source, sheetSize, padding, cells, frameRect
         playback: source.playback,
         widthMeters: cells[0].width * metersPerTexel,
         heightMeters: cells[0].height * metersPerTexel,
-        peakAlpha: max(hitMasks.map((mask) => Math.max(...mask.data))) / 255,
+        peakAlpha: max(hitMasks.map((mask) => max(mask.data))) / 255,
         sheetSize,
         padding,
         cells,

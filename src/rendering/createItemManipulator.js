@@ -13,6 +13,12 @@ export function createItemManipulator({ model, viewpoint, pickAt }) {
     const activeGestures = new Set();
     let item = null;
     let grabPoint = null;
+    let hasItemChanged = false;
+
+    function changeItem(changes) {
+        Object.assign(item, changes);
+        hasItemChanged = true;
+    }
 
     function getDragTarget(screenPoint) {
         const { position } = viewpoint.camera;
@@ -35,8 +41,7 @@ export function createItemManipulator({ model, viewpoint, pickAt }) {
         moveDrag(screenPoint) {
             const target = grabPoint && getDragTarget(screenPoint);
             if (target) {
-                item.x += target.x - grabPoint.x;
-                item.z += target.z - grabPoint.z;
+                changeItem({ x: item.x + target.x - grabPoint.x, z: item.z + target.z - grabPoint.z });
                 grabPoint = target;
             }
         },
@@ -50,24 +55,28 @@ export function createItemManipulator({ model, viewpoint, pickAt }) {
 
         scaleItem(factor) {
             if (item) {
-                item.scale = clamp(item.scale * factor, MIN_ITEM_SCALE, MAX_ITEM_SCALE);
+                changeItem({ scale: clamp(item.scale * factor, MIN_ITEM_SCALE, MAX_ITEM_SCALE) });
             }
         },
 
         /** `clockwiseRadians` is on the screen, and turns the item the same way as seen from above. */
         twistItem(clockwiseRadians) {
             if (item) {
-                item.rotationY = (item.rotationY - MathUtils.radToDeg(clockwiseRadians)) % 360;
+                changeItem({ rotationY: (item.rotationY - MathUtils.radToDeg(clockwiseRadians)) % 360 });
             }
         },
 
         endGesture(gestureName) {
             activeGestures.delete(gestureName);
-            if (item && activeGestures.size === 0) {
-                model.commitChanges(item.id);
-                item = null;
-                grabPoint = null;
+            if (activeGestures.size > 0) {
+                return;
             }
+            if (hasItemChanged) {
+                model.commitChanges(item.id);
+            }
+            item = null;
+            grabPoint = null;
+            hasItemChanged = false;
         },
     };
 }

@@ -51,7 +51,7 @@ export const QUAD_VERTEX_SHADER = `
 // GLSL ES indexes a sampler array by constants only.
 const SAMPLER_CASES = Array.from(
     { length: QUADS_PER_BATCH },
-    (_, index) => `case ${index}: return textureGrad(sheets[${index}], uv, dx, dy);`,
+    (_, index) => `if (quadIndex == ${index}) return textureGrad(sheets[${index}], uv, dx, dy);`,
 ).join('\n');
 
 export const QUAD_FRAGMENT_SHADER = `
@@ -73,9 +73,7 @@ export const QUAD_FRAGMENT_SHADER = `
         vec2 uv = center / sheetSize;
         vec2 dx = footprintX / sheetSize;
         vec2 dy = footprintY / sheetSize;
-        switch (quadIndex) {
-            ${SAMPLER_CASES}
-        }
+        ${SAMPLER_CASES}
         return vec4(0.0);
     }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../components/Button.js';
@@ -17,7 +17,7 @@ export default function Lesson({ navigation, route }) {
     const { id, title, steps, getPracticeRoute } = LESSONS.find((lesson) => lesson.id === route.params.lessonId);
     const dispatch = useDispatch();
     const [newestDoodle] = useNewestRecords('doodle');
-    const [carousel, setCarousel] = useState(null);
+    const carouselRef = useRef(null);
     const [stepIndex, setStepIndex] = useState(0);
     const lastIndex = steps.length - 1;
 
@@ -33,7 +33,7 @@ export default function Lesson({ navigation, route }) {
             <MeasuredView style={sharedStyles.fill}>
                 {(size) => (
                     <StepCarousel
-                        ref={setCarousel}
+                        ref={carouselRef}
                         steps={steps}
                         stepIndex={stepIndex}
                         size={size}
@@ -48,7 +48,7 @@ export default function Lesson({ navigation, route }) {
                     ))}
                 </View>
                 {stepIndex < lastIndex ? (
-                    <Button label="Next" onPress={() => carousel.scrollToStep(stepIndex + 1)} />
+                    <Button label="Next" onPress={() => carouselRef.current.scrollToStep(stepIndex + 1)} />
                 ) : (
                     <ButtonRow>
                         <Button variant="outline" label="Done" onPress={() => navigation.goBack()} />

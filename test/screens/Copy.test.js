@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import isPlainObject from 'lodash/isPlainObject.js';
 import { countPixels, getPixel } from '../support/bitmaps.js';
 import { expectText, pressControl, renderApp, setAppState } from '../support/renderApp.js';
 import { silenceWarnings } from '../support/silenceWarnings.js';
@@ -75,6 +76,16 @@ test('the reduced result shown during a slider drag cannot be kept', async () =>
     expect(await screen.findByRole('button', { name: 'Keep' })).toBeDisabled();
     fireEvent(screen.getByLabelText('Threshold'), 'slidingComplete', 60);
     expect(await screen.findByRole('button', { name: 'Keep', disabled: false })).toBeOnTheScreen();
+});
+
+test('no prop holds pixels, which development builds of React would enumerate', async () => {
+    const hasPixels = (value, depth) =>
+        value instanceof Uint8Array ||
+        (depth > 0 && isPlainObject(value) && Object.values(value).some((member) => hasPixels(member, depth - 1)));
+    await openCopy();
+    await pressControl('Take photo');
+    await screen.findByTestId('bitmap');
+    expect(screen.UNSAFE_root.findAll((node) => hasPixels(node.props, 3)).length).toBe(0);
 });
 
 test('the torch toggle reaches the camera', async () => {

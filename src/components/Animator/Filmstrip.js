@@ -13,6 +13,10 @@ export default function Filmstrip({ frames, selectedIndex, onSelect, onReorder }
     const doodlesById = useSelector(selectDoodlesById);
     const scrollRef = useAnimatedRef();
 
+    function scrollToSelectedFrame() {
+        scrollRef.current.scrollTo({ x: Math.max(0, selectedIndex - 1) * (TILE_SIZE + spacing.small) });
+    }
+
     const renderFrame = ({ item: frame, index }) => (
         <Tile
             label={`Frame ${index + 1}`}
@@ -31,6 +35,7 @@ export default function Filmstrip({ frames, selectedIndex, onSelect, onReorder }
             horizontal
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.content}
+            onContentSizeChange={scrollToSelectedFrame}
         >
             <Sortable.Grid
                 data={frames}

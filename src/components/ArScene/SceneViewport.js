@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { createSceneRenderer } from '../../rendering/createSceneRenderer.js';
 import sharedStyles from '../../styles/sharedStyles.js';
+import { palette } from '../../styles/theme.js';
 import { createFrameDecoder } from '../../utilities/createFrameDecoder.js';
 import { startFrameLoop } from '../../utilities/timers.js';
 import { useServices } from '../ServicesProvider.js';
@@ -87,8 +88,17 @@ export default function SceneViewport({
                 />
             )}
             <RecordedView style={StyleSheet.absoluteFill}>
-                <GLView ref={glViewRef} style={sharedStyles.fill} msaaSamples={0} onContextCreate={setGl} />
+                <GLView
+                    ref={glViewRef}
+                    style={[sharedStyles.fill, !isPreview && styles.cameraCover]}
+                    msaaSamples={0}
+                    onContextCreate={setGl}
+                />
             </RecordedView>
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    cameraCover: { backgroundColor: palette.dark },
+});

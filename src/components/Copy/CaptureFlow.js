@@ -39,7 +39,11 @@ export default function CaptureFlow({ photoState, keepLabel, onKeep, onionSkin, 
     const changeOptions = (changes) => setOptions((currentOptions) => ({ ...currentOptions, ...changes }));
 
     function keepCutout() {
-        onKeep({ ...trimBitmap(cutout.bitmap), filter: options.filter, photoSide: getLongSide(photo) });
+        onKeep({
+            ...trimBitmap(cutout.bitmapHandle.getBitmap()),
+            filter: options.filter,
+            photoSide: getLongSide(photo),
+        });
     }
 
     const page = { isDark: true, busyLabel: busyLabel ?? photoState.busyLabel, ...pageProps };

@@ -8,11 +8,13 @@ import BitmapView from '../BitmapView.js';
 import Checkerboard from '../Checkerboard.js';
 
 /** `children` appear in the bottom right corner. */
-export default function CutoutPreview({ photo, bitmap, isBlank, isComputing, size, children }) {
+export default function CutoutPreview({ photo, bitmapHandle, isBlank, isComputing, size, children }) {
     return (
         <View style={[StyleSheet.absoluteFill, sharedStyles.centered]}>
             <Checkerboard />
-            {bitmap && <BitmapView bitmap={bitmap} size={scaleSize(photo, getContainScale(photo, size))} />}
+            {bitmapHandle && (
+                <BitmapView bitmapHandle={bitmapHandle} size={scaleSize(photo, getContainScale(photo, size))} />
+            )}
             <View style={styles.corner}>{children}</View>
             {isComputing && (
                 <View style={[sharedStyles.row, styles.progress]}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { getFitScale, mapTouchToBitmap } from '../../imaging/editing/mapTouchToBitmap.js';
 import sharedStyles from '../../styles/sharedStyles.js';
 import { palette, radii } from '../../styles/theme.js';
+import { createBitmapHandle } from '../../utilities/createBitmapHandle.js';
 import BitmapView from '../BitmapView.js';
 import Checkerboard from '../Checkerboard.js';
 
@@ -16,13 +17,19 @@ const LONG_PRESS_DISABLED_MS = 2 ** 30;
 
 /** One finger applies `tool`, and two zoom and pan. `brushSize` is on the screen, so zooming in gives a finer brush. */
 export default function EditCanvas({ session, orientation, tool, brushSize, canvasSize }) {
-    const [zoomView, setZoomView] = useState(null);
+    const bitmapHandle = useMemo(() => createBitmapHandle(session.bitmap), [session]);
+    const zoom = useSharedValue({ scale: 1, translateX: 0, translateY: 0 });
     const fingerPosition = useSharedValue(null);
-    const view = { bitmapSize: session.bitmap, canvasSize, orientation };
+    const view = { bitmapSize: bitmapHandle, canvasSize, orientation };
     const fitScale = getFitScale(view);
 
-    const getBitmapPoint = (touch) => mapTouchToBitmap(touch, { ...view, zoom: zoomView.getState() });
-    const getBitmapLength = (length) => length / (fitScale * zoomView.getState().scale);
+    const getBitmapPoint = (touch) => mapTouchToBitmap(touch, { ...view, zoom: zoom.get() });
+    const getBitmapLength = (length) => length / (fitScale * zoom.get().scale);
+
+    function updateZoom({ scale, translateX, translateY }) {
+        'worklet';
+        zoom.set({ scale, translateX, translateY });
+    }
 
     function cancelTouch() {
         fingerPosition.set(null);
@@ -52,8 +59,9 @@ export default function EditCanvas({ session, orientation, tool, brushSize, canv
         session.endStroke();
     }
 
-    // A manual gesture that never activates sees every touch, and leaves the toolkit's pinch free to start.
-    const touchGesture = Gesture.Manual()
+    // A pan that never activates sees every touch, and leaves the toolkit's pinch free to start.
+    const touchGesture = Gesture.Pan()
+        .manualActivation(true)
         .withTestId('stroke')
         .runOnJS(true)
         .onTouchesDown(beginTouch)
@@ -78,7 +86,7 @@ export default function EditCanvas({ session, orientation, tool, brushSize, canv
             >
                 <Checkerboard />
                 <ResumableZoom
-                    ref={(instance) => setZoomView((current) => current ?? instance)}
+                    onUpdate={updateZoom}
                     maxScale={MAX_ZOOM}
                     panEnabled={false}
                     tapsEnabled={false}
@@ -87,7 +95,7 @@ export default function EditCanvas({ session, orientation, tool, brushSize, canv
                     <View style={[canvasSize, sharedStyles.centered]}>
                         <View style={[styles.bitmap, { transform }]}>
                             <BitmapView
-                                bitmap={session.bitmap}
+                                bitmapHandle={bitmapHandle}
                                 changedRows={session.changedRows}
                                 size={{
                                     width: session.bitmap.width * fitScale,

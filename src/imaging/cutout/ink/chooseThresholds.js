@@ -12,7 +12,7 @@ const MAX_NOISE_FLOOR = 60;
 const FLOOR_PER_NOISE = 2.2;
 const FLOOR_PER_INK = 0.15;
 const FLOOR_PER_RULE = 1.1;
-const MAX_RULE_FLOOR = 24;
+const MAX_RULE_FLOOR = 20;
 // The paper estimate is least certain at a shadow's edge.
 const FLOOR_PER_RELATIVE_SLOPE = 50;
 const SEED_PER_FLOOR = 1.7;

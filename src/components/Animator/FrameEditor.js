@@ -58,7 +58,7 @@ export default function FrameEditor({ frameList, fps, playMode, onAddFrame }) {
                 />
                 <AppText variant="caption" style={sharedStyles.fill}>
                     {canPlay
-                        ? `${frames.length} of ${MAX_FRAME_COUNT} frames. Hold one to move it.`
+                        ? `${frames.length} of ${MAX_FRAME_COUNT} frames\nHold one to move it`
                         : `Add at least ${MIN_FRAME_COUNT} frames`}
                 </AppText>
                 <IconButton

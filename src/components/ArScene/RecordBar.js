@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import useObservable from '../../hooks/useObservable.js';
 import useUprightStyle from '../../hooks/useUprightStyle.js';
 import sharedStyles from '../../styles/sharedStyles.js';
-import { palette, spacing } from '../../styles/theme.js';
+import { palette, radii, spacing } from '../../styles/theme.js';
 import AppText from '../AppText.js';
-import Banner from '../Banner.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
 import ElapsedTime from './ElapsedTime.js';
@@ -42,7 +41,9 @@ export default function RecordBar({ controller, recorder, isPreview, isMicrophon
                         onPress={toggleMicrophone}
                     />
                 ) : (
-                    <Banner tone="warning" message="No sound" />
+                    <AppText variant="label" role="alert" maxFontSizeMultiplier={1.2} style={styles.silenceBanner}>
+                        No sound
+                    </AppText>
                 )}
             </View>
             <RecordButton
@@ -73,5 +74,11 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.small,
     },
     side: { flex: 1, alignItems: 'center' },
+    silenceBanner: {
+        padding: spacing.small,
+        overflow: 'hidden',
+        borderRadius: radii.button,
+        backgroundColor: palette.highlight,
+    },
     orientation: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

@@ -62,7 +62,7 @@ export default function Viewfinder({ ref, size, isTorchOn, onionSkin, onReadyCha
             <Banner
                 tone={hasFailed ? 'warning' : 'hint'}
                 message={
-                    hasFailed ? 'The camera did not start. Choose a photo instead.' : 'Fit your drawing in the box'
+                    hasFailed ? 'The camera did not start. Choose a photo instead.' : 'Keep your drawing inside the box'
                 }
                 style={styles.hint}
             />

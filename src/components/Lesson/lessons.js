@@ -204,5 +204,5 @@ export const LESSONS = [
 ];
 
 const styles = StyleSheet.create({
-    wideControl: { width: 240 },
+    wideControl: { width: 250, paddingHorizontal: 4 },
 });

@@ -5,9 +5,14 @@ import { getCycleLength, getFrameIndex } from '../utilities/playback.js';
 import { getPixelView, MIN_VISIBLE_ALPHA } from './bitmap.js';
 
 const MAX_SIDE_PX = 480;
-const COLOR_DEPTH_BITS = 6;
+const MAX_COLOR_COUNT = 63;
 const COLOR_FORMAT = 'rgb444';
 const DISPOSE_TO_BACKGROUND = 2;
+// GIF has one bit of alpha, so partial alpha is ordered-dithered over 2x2 pixels. Low thresholds keep thin lines whole.
+const ALPHA_THRESHOLDS = [
+    [MIN_VISIBLE_ALPHA, 160],
+    [192, 64],
+];
 
 /** Returns the colors of the visible pixels, packed together, and each one's index on the canvas. */
 function collectVisiblePixels(bitmap, rect, canvasWidth) {
@@ -17,8 +22,9 @@ function collectVisiblePixels(bitmap, rect, canvasWidth) {
     const canvasIndices = new Int32Array(pixels.length);
     let count = 0;
     for (let y = 0, index = 0; y < height; y++) {
+        const thresholds = ALPHA_THRESHOLDS[y % 2];
         for (let x = 0; x < width; x++, index++) {
-            if (data[index * 4 + 3] >= MIN_VISIBLE_ALPHA) {
+            if (data[index * 4 + 3] >= thresholds[x % 2]) {
                 colors[count] = pixels[index];
                 canvasIndices[count++] = (rect.y + y) * canvasWidth + rect.x + x;
             }
@@ -30,7 +36,8 @@ function collectVisiblePixels(bitmap, rect, canvasWidth) {
 /** Quantizes only the visible pixels, which are a small part of a drawing. Palette index 0 is transparent. */
 function quantizeFrame(bitmap, rect, canvasSize) {
     const { rgba, canvasIndices } = collectVisiblePixels(bitmap, rect, canvasSize.width);
-    const colors = quantize(rgba, 2 ** COLOR_DEPTH_BITS - 1, { format: COLOR_FORMAT });
+    // quantize throws on empty input.
+    const colors = rgba.length === 0 ? [] : quantize(rgba, MAX_COLOR_COUNT, { format: COLOR_FORMAT });
     const colorIndices = applyPalette(rgba, colors, COLOR_FORMAT);
     const indices = new Uint8Array(canvasSize.width * canvasSize.height);
     for (let index = 0; index < colorIndices.length; index++) {

@@ -54,6 +54,7 @@ const importZones = [
         from: getSourcePaths(['api', ...LAYERS.slice(0, layerIndex).flat()]),
     })),
     { target: './src/api', from: getSourcePaths(['screens', 'hooks', 'components', 'store']) },
+    { target: './src/screens', from: './src/screens' },
     { target: ['./App.js', './dev'], from: './src/api' },
     { target: ['./src', './App.js', './index.js'], from: ['./dev', './test', './bench'] },
 ];
@@ -73,6 +74,10 @@ module.exports = defineConfig([
     {
         files: ['src/**', 'App.js', 'index.js'],
         rules: {
+            'no-restricted-syntax': [
+                'error',
+                { selector: "Literal[value='web']", message: 'Browser code belongs in dev/.' },
+            ],
             'no-restricted-globals': ['error', ...new Set([...BROWSER_ONLY_GLOBALS, ...GLOBALS_ABSENT_FROM_HERMES])],
         },
     },

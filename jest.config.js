@@ -31,7 +31,7 @@ module.exports = {
             displayName: 'unit',
             testEnvironment: 'node',
             testMatch: ['<rootDir>/test/unit/**/*.test.js'],
-            // A global lookup through Jest's sandbox is about 100 times slower, which pixel loops cannot afford.
+            // A global lookup through Jest's sandbox is too slow for pixel loops.
             sandboxInjectedGlobals: ['Math'],
             transformIgnorePatterns,
         },

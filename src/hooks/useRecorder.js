@@ -93,7 +93,8 @@ export default function useRecorder({ controller, cameraRef, sceneId, isMicropho
         } else if (
             await confirmAction({
                 title: 'The microphone is off',
-                message: 'Clips are silent until you allow the microphone in your phone’s settings.',
+                message:
+                    'Clips are silent until you allow the microphone in your phone’s settings. Save your scene first: the change can restart Paperling.',
                 confirmLabel: 'Open settings',
             })
         ) {

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import DoodlePicker from '../components/Animator/DoodlePicker.js';
 import FrameCapture from '../components/Animator/FrameCapture.js';
 import FrameEditor from '../components/Animator/FrameEditor.js';
@@ -13,12 +13,10 @@ import NameField from '../components/NameField.js';
 import Page from '../components/Page.js';
 import SegmentedControl from '../components/SegmentedControl.js';
 import useFrameList from '../hooks/useFrameList.js';
-import useLeaveGuard from '../hooks/useLeaveGuard.js';
 import useMenu from '../hooks/useMenu.js';
-import useNameForm from '../hooks/useNameForm.js';
 import usePhoto from '../hooks/usePhoto.js';
 import useRecordIdentity from '../hooks/useRecordIdentity.js';
-import useTask, { SAVE_TASK } from '../hooks/useTask.js';
+import useSaveForm from '../hooks/useSaveForm.js';
 import { saveAnimation } from '../store/recordThunks.js';
 import { selectSettings } from '../store/selectors.js';
 import sharedStyles from '../styles/sharedStyles.js';
@@ -45,7 +43,6 @@ function getInitialFields({ record, doodleId, defaultFps }) {
 /** Params: `animationId` opens a saved animation, and `doodleId` gives a new one its first frame. */
 export default function Animator({ navigation, route }) {
     const { animationId, doodleId } = route.params ?? {};
-    const dispatch = useDispatch();
     const showMenu = useMenu();
     const { defaultFps } = useSelector(selectSettings);
     const { id, record, name, defaultName } = useRecordIdentity('animation', animationId);
@@ -55,8 +52,6 @@ export default function Animator({ navigation, route }) {
     const [playMode, setPlayMode] = useState(initialFields.playMode);
     const [frameSource, setFrameSource] = useState(null);
     const photoState = usePhoto();
-    const { control, handleSubmit, isNameModified } = useNameForm(name);
-    const { busyLabel, runTask } = useTask();
 
     const { frames, appendDoodles } = frameList;
     const fields = {
@@ -67,10 +62,12 @@ export default function Animator({ navigation, route }) {
     };
     const isCapturing = frameSource === 'camera' || photoState.photo !== null;
     const isTooShort = frames.length < MIN_FRAME_COUNT;
-    const allowLeaving = useLeaveGuard({
-        isModified: isNameModified || !isEqual(fields, initialFields),
+    const { control, busyLabel, runTask, createSaveHandler } = useSaveForm({
+        name,
+        isModified: !isEqual(fields, initialFields),
         noun: 'animation',
         interceptBack: isCapturing ? closeFrameSource : null,
+        createSaveAction: (enteredName) => saveAnimation({ id, name: enteredName, ...fields }),
     });
 
     function closeFrameSource() {
@@ -92,16 +89,6 @@ export default function Animator({ navigation, route }) {
             appendDoodles(doodleIds),
         );
     }
-
-    const createSaveHandler = (navigate) =>
-        handleSubmit((values) =>
-            runTask(SAVE_TASK, async () => {
-                if (await dispatch(saveAnimation({ id, ...values, ...fields }))) {
-                    allowLeaving();
-                    navigate();
-                }
-            }),
-        );
 
     if (isCapturing) {
         return (

@@ -33,6 +33,8 @@ function mockSystemApis() {
 
 /** Renders the whole app on fakes, and resolves to its services. `options` go to createTestServices. */
 export async function renderApp(options) {
+    // The app runs on real timers and a frame loop, so its updates cannot all happen inside act().
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     mockSystemApis();
     const baseServices = createTestServices(options);
     const { files } = baseServices;

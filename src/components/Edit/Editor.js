@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import useLeaveGuard from '../../hooks/useLeaveGuard.js';
-import useNameForm from '../../hooks/useNameForm.js';
 import useObservable from '../../hooks/useObservable.js';
-import useTask, { SAVE_TASK } from '../../hooks/useTask.js';
+import useSaveForm from '../../hooks/useSaveForm.js';
 import { createEditSession } from '../../imaging/editing/createEditSession.js';
 import { renameRecord } from '../../store/recordThunks.js';
 import { saveDoodle } from '../../store/saveDoodle.js';
@@ -28,15 +25,18 @@ const DEFAULT_BRUSH_SIZE = 24;
 export default function Editor({ drawing, identity, savedDoodle, isForScene }) {
     const { id } = identity;
     const navigation = useNavigation();
-    const dispatch = useDispatch();
     const [session] = useState(() => createEditSession(drawing.bitmap));
     const { effects, canUndo, canRedo, isModified } = useObservable(session);
     const [tool, setTool] = useState('erase');
     const [brushSize, setBrushSize] = useState(DEFAULT_BRUSH_SIZE);
-    const { control, handleSubmit, isNameModified } = useNameForm(identity.name);
-    const { busyLabel, runTask } = useTask();
+    // After a failed save, the record in memory holds an edit that the user may since have undone.
     const hasUnsavedPixels = isModified || !savedDoodle || savedDoodle.imagePath !== identity.record.imagePath;
-    const allowLeaving = useLeaveGuard({ isModified: hasUnsavedPixels || isNameModified, noun: 'doodle' });
+    const { control, busyLabel, createSaveHandler } = useSaveForm({
+        name: identity.name,
+        noun: 'doodle',
+        isModified: hasUnsavedPixels,
+        createSaveAction,
+    });
 
     function createSaveAction(name) {
         if (!hasUnsavedPixels) {
@@ -51,16 +51,6 @@ export default function Editor({ drawing, identity, savedDoodle, isForScene }) {
         }
         return saveDoodle({ id, name, filter: drawing.filter, ...result });
     }
-
-    const createSaveHandler = (navigate) =>
-        handleSubmit(({ name }) =>
-            runTask(SAVE_TASK, async () => {
-                if (await dispatch(createSaveAction(name))) {
-                    allowLeaving();
-                    navigate();
-                }
-            }),
-        );
 
     return (
         <Page

@@ -13,6 +13,8 @@ import { Relocalizer } from './search/Relocalizer.js';
 
 // After this long without a pose, the last one no longer predicts the next.
 const MAX_PREDICTION_MS = 400;
+// A wrong relocalization fails as the view changes, unless new keyframes keep it alive.
+const MAPPING_DELAY_MS = 400;
 
 /**
  * Follows the camera over one map, and extends the map as it goes.
@@ -26,6 +28,7 @@ export class MapTracker {
         this.loopDetector = new LoopDetector();
         this.previousPyramid = copyPyramid(firstKeyframe.pyramid);
         this.attitudeEpoch = firstKeyframe.attitudeEpoch;
+        this.mappingStartMs = -Infinity;
         this.isLost = false;
         /** Whether the latest pose follows from the one before, with no relocalization or map adjustment between. */
         this.isContinuous = false;
@@ -71,6 +74,9 @@ export class MapTracker {
             this.markLost();
             return;
         }
+        if (!followed) {
+            this.mappingStartMs = frame.timestampMs + MAPPING_DELAY_MS;
+        }
         this.isLost = false;
         this.isContinuous = estimate === followed;
         this.relocalizer.restartSearch({ isYawKnown: true });
@@ -103,6 +109,9 @@ export class MapTracker {
 
     /** Does at most one expensive job in a frame. */
     updateMap(frame, estimate) {
+        if (frame.timestampMs < this.mappingStartMs) {
+            return;
+        }
         recordEstimate(estimate, frame.timestampMs);
         if (shouldAddKeyframe(this.map.keyframes, frame, estimate)) {
             this.map.addKeyframe(createKeyframe(frame, estimate.camera, estimate.inliers));

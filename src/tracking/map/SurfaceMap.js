@@ -33,9 +33,9 @@ export class SurfaceMap {
     retainKeyframes(keyframes) {
         this.keyframes = keyframes;
         for (const keyframe of keyframes) {
-            keyframe.observations = keyframe.observations.filter(({ landmark }) =>
-                keyframes.includes(landmark.keyframe),
-            );
+            const retained = keyframe.observations.filter(({ landmark }) => keyframes.includes(landmark.keyframe));
+            keyframe.isDetached ||= retained.length < keyframe.observations.length;
+            keyframe.observations = retained;
         }
     }
 

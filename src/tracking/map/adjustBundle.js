@@ -22,6 +22,8 @@ const TILT_DRIFT_SIGMA_RADIANS = 0.003;
 const ERROR_SCALE = 3;
 // Levenberg damping, in meters and radians. It fixes the similarity that the measurements leave open.
 const STEP_SIGMA = 0.1;
+// Stronger damping stands in for the observations that a keyframe lost when a neighbor was removed.
+const DETACHED_STEP_SIGMA = 0.001;
 
 /**
  * Bundle adjustment: one Gauss-Newton step on all keyframe poses, the focal length and the attitude sensor's bias.
@@ -39,7 +41,7 @@ export function adjustBundle(keyframes, calibration) {
         BIAS_SIGMA_RADIANS,
     );
     for (const [keyframe, indices] of poseIndices) {
-        equations.addPrior(indices[0], [0, 0, 0, 0, 0, 0], STEP_SIGMA);
+        equations.addPrior(indices[0], [0, 0, 0, 0, 0, 0], keyframe.isDetached ? DETACHED_STEP_SIGMA : STEP_SIGMA);
         addGravity(equations, keyframe, indices, attitudeBias);
         for (const match of keyframe.observations) {
             const matchIndices = [FOCAL_INDEX].concat(poseIndices.get(match.landmark.keyframe), indices);

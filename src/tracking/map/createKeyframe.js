@@ -14,7 +14,7 @@ const MIN_RAY_SINE = 0.25;
  */
 export function createKeyframe(frame, camera, observations = []) {
     const pyramid = copyPyramid(frame.pyramid);
-    const keyframe = { ...frame, pyramid, camera, observations, landmarks: [] };
+    const keyframe = { ...frame, pyramid, camera, observations, landmarks: [], isDetached: false };
     const grid = createGrid(camera.lens);
     const observedCells = new Set(observations.map(grid.getCellIndex));
     const noiseSigma = estimateNoise(pyramid[0]);

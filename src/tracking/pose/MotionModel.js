@@ -11,8 +11,8 @@ const MIN_HEIGHT_RATIO = 0.5;
 // Exponential smoothing: the share that one frame contributes to the velocity and to the attitude offset.
 const VELOCITY_GAIN = 0.5;
 const OFFSET_GAIN = 0.2;
-// A view distance of about one pixel.
-const MAX_STEADY_ERROR = 0.006;
+// A view distance of about two pixels.
+const MAX_STEADY_ERROR = 0.01;
 
 /** Predicts the camera: its orientation from the attitude sensor, and its position from a decaying velocity. */
 export class MotionModel {

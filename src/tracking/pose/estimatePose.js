@@ -4,6 +4,8 @@ import { solvePose } from './solvePose.js';
 const COARSE_LANDMARK_COUNT = 16;
 const MIN_COARSE_INLIER_COUNT = 4;
 const MIN_INLIER_COUNT = 7;
+const CONCLUSIVE_CORNER_COUNT = 12;
+const CONCLUSIVE_FRACTION_RATIO = 0.6;
 
 /**
  * Matches `landmarks` in `frame` and solves for the pose, with `orientation` as its prior. `camera` must be right to
@@ -32,6 +34,18 @@ export function hasInlierFraction(estimate, fraction) {
     return (
         estimate.inliers.length >= MIN_INLIER_COUNT &&
         computeSupport(estimate) >= fraction * sumEvidence(estimate.landmarks)
+    );
+}
+
+/**
+ * As hasInlierFraction, but more lenient if many corners fit. They rarely agree by chance, so the landmarks that fail
+ * are then hidden or off the plane.
+ */
+export function isAcceptable(estimate, fraction) {
+    const cornerCount = estimate.inliers.reduce((sum, { landmark }) => sum + landmark.distinctness, 0);
+    return hasInlierFraction(
+        estimate,
+        cornerCount >= CONCLUSIVE_CORNER_COUNT ? CONCLUSIVE_FRACTION_RATIO * fraction : fraction,
     );
 }
 

@@ -1,5 +1,5 @@
 import { searchPositions } from '../search/searchPositions.js';
-import { computeSupport, estimatePose, hasInlierFraction, isWorthRefining } from './estimatePose.js';
+import { computeSupport, estimatePose, hasInlierFraction, isAcceptable, isWorthRefining } from './estimatePose.js';
 import { selectLandmarks } from './selectLandmarks.js';
 
 const SEARCH_RADIUS_CELLS = 8;
@@ -23,7 +23,7 @@ export function followCamera(keyframes, frame, { predicted, previousView, isStea
             break;
         }
     }
-    return hasInlierFraction(best, MIN_INLIER_FRACTION) ? best : null;
+    return isAcceptable(best, MIN_INLIER_FRACTION) ? best : null;
 }
 
 /** Yields estimates from ever wider and more expensive searches. Most frames need only the first. */

@@ -7,7 +7,7 @@ import { getLandmarkPatch } from './getLandmarkPatch.js';
 export const FINE_LEVEL = 1;
 export const COARSE_LEVEL = 2;
 
-const MIN_CORRELATION = 0.65;
+const MIN_CORRELATION = 0.7;
 // Neighboring samples share their errors, so a patch holds fewer independent ones than its area.
 const INDEPENDENT_SAMPLE_COUNT = 16;
 const MIN_SIGNAL_FRACTION = 0.05;

@@ -10,8 +10,9 @@ const MAX_CHECK_INTERVAL_MS = 1000;
 
 const MIN_VISIBLE_LANDMARK_COUNT = 12;
 const MIN_FAILING_FRACTION = 0.6;
-// A view distance of about two pixels. Ordinary tracking corrects less than that.
+// View distances. Ordinary tracking corrects less, and more is a repeat of the floor's pattern rather than drift.
 const MIN_CORRECTION = 0.01;
+const MAX_CORRECTION = 0.5;
 const MIN_INLIER_GAIN = 2;
 
 /**
@@ -51,7 +52,8 @@ function isMissed(keyframe, camera) {
 function searchLoop(keyframes, frame, drifted, index) {
     const hypothesis = createHypothesis(keyframes.slice(-1), drifted.camera, { index, isYawKnown: true });
     const estimate = verifyHypothesis(keyframes, frame, hypothesis);
-    if (!estimate || computeViewDistance(estimate.camera, drifted.camera) < MIN_CORRECTION) {
+    const correction = estimate ? computeViewDistance(estimate.camera, drifted.camera) : 0;
+    if (correction < MIN_CORRECTION || correction > MAX_CORRECTION) {
         return null;
     }
     const driftedInliers = drifted.inliers.filter(({ landmark }) => keyframes.includes(landmark.keyframe));

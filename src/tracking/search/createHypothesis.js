@@ -5,7 +5,7 @@ import { addYaw } from '../geometry/rotations.js';
 // Most samples of a range spread evenly up to about its `usual` value, on either side of 0, and a few reach its maximum.
 const LOG_HEIGHT_RANGE = { usual: 0.25, maximum: 0.6 };
 // In radians. `sigma` is the error that verification may correct.
-const DRIFTED_YAW_RANGE = { usual: 0, maximum: 0.15, sigma: 0.005 };
+const DRIFTED_YAW_RANGE = { usual: 0, maximum: 0.08, sigma: 0.005 };
 const UNKNOWN_YAW_RANGE = { usual: 0.6, maximum: Math.PI, sigma: 0.05 };
 const TAIL_EXPONENT = 7;
 
@@ -32,6 +32,6 @@ export function createHypothesis(keyframes, predicted, { index, isYawKnown }) {
     const ranked = keyframes
         .map((keyframe) => ({ keyframe, distance: computeViewDistance(keyframe.camera, camera) }))
         .sort((first, second) => first.distance - second.distance);
-    const { keyframe } = ranked[Math.floor(computeHalton(index, 2) ** 2 * ranked.length)];
+    const { keyframe } = ranked[Math.floor(computeHalton(index, 2) ** 1.5 * ranked.length)];
     return { keyframe, camera, rotationSigma: yawRange.sigma };
 }

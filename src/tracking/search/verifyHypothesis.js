@@ -1,10 +1,10 @@
-import { estimatePose, hasInlierFraction, isWorthRefining } from '../pose/estimatePose.js';
+import { estimatePose, isAcceptable, isWorthRefining } from '../pose/estimatePose.js';
 import { selectLandmarks } from '../pose/selectLandmarks.js';
 import { searchPositions } from './searchPositions.js';
 
 const SEARCH_RADIUS_CELLS = 16;
 // Stricter than for tracking, since nothing else supports the pose.
-const MIN_INLIER_COUNT = 10;
+const MIN_INLIER_COUNT = 12;
 const MIN_INLIER_FRACTION = 0.7;
 
 /**
@@ -20,7 +20,7 @@ export function verifyHypothesis(keyframes, frame, { keyframe, camera, rotationS
         const estimate = isWorthRefining(rough)
             ? estimateFrom(rough.camera, { orientation: camera.quaternion })
             : rough;
-        if (estimate.inliers.length >= MIN_INLIER_COUNT && hasInlierFraction(estimate, MIN_INLIER_FRACTION)) {
+        if (estimate.inliers.length >= MIN_INLIER_COUNT && isAcceptable(estimate, MIN_INLIER_FRACTION)) {
             return estimate;
         }
     }

@@ -33,7 +33,6 @@ function createNoise(seed, octaves) {
 }
 
 const PATTERNS = {
-    blank: () => () => 0,
     stone: (seed) =>
         createNoise(seed, [
             [14, 2],
@@ -58,7 +57,7 @@ const PATTERNS = {
     },
 };
 
-/** `patternName` is 'stone', 'wood', 'tiles' or 'blank'. Distant texels are averaged through a mipmap. */
+/** `patternName` is 'stone', 'wood' or 'tiles'. Distant texels are averaged through a mipmap. */
 export function createTexture(patternName, seed = 1) {
     const levels = [storeLevel(SIZE, PATTERNS[patternName](seed))];
     while (levels.length < LEVEL_COUNT) {

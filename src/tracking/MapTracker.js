@@ -13,7 +13,7 @@ import { Relocalizer } from './search/Relocalizer.js';
 
 // After this long without a pose, the last one no longer predicts the next.
 const MAX_PREDICTION_MS = 400;
-// A wrong relocalization fails as the view changes, unless new keyframes keep it alive.
+// A wrong relocalization fails as the view changes, unless new keyframes are built on it.
 const MAPPING_DELAY_MS = 400;
 
 /**
@@ -52,13 +52,15 @@ export class MapTracker {
         this.motion.applySimilarity(similarity);
     }
 
-    /** After a gap in the attitude its yaw origin is unknown. The first guess is that the user has not turned. */
+    /** After a gap in the attitude its yaw origin is unknown, so the pose keeps its last yaw until relocalized. */
     checkAttitude(frame) {
         if (frame.attitudeEpoch !== this.attitudeEpoch) {
             this.attitudeEpoch = frame.attitudeEpoch;
-            this.motion.resetCamera(this.motion.camera, this.removeBias(frame));
-            this.relocalizer.restartSearch({ isYawKnown: false });
             this.markLost();
+            const lastCamera = this.motion.camera;
+            const sensorTurnRadians = computeYawDifference(lastCamera.quaternion, this.getCamera(frame).quaternion);
+            this.relocalizer.restartSearch({ isYawKnown: false, sensorTurnRadians });
+            this.motion.resetCamera(lastCamera, this.removeBias(frame));
         } else if (!frame.hasAttitude) {
             this.markLost();
         }
@@ -107,7 +109,7 @@ export class MapTracker {
         return loop?.estimate ?? estimate;
     }
 
-    /** Does at most one expensive job in a frame. */
+    /** Adds a keyframe or refines the map, never both, to bound the cost of a frame. */
     updateMap(frame, estimate) {
         if (frame.timestampMs < this.mappingStartMs) {
             return;

@@ -47,7 +47,7 @@ export class SurfaceMap {
         this.setCameras(this.keyframes.map(({ camera }) => transformCamera(camera, similarity)));
     }
 
-    /** Runs one pending step of the bundle adjustment, to spread its cost over frames. Returns whether the map changed. */
+    /** Runs one pending step of the bundle adjustment, to spread its cost. Returns whether the map changed. */
     refineKeyframes() {
         if (this.pendingStepCount === 0) {
             return false;

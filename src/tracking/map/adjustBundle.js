@@ -61,7 +61,7 @@ function applyStep(keyframes, calibration, step) {
     };
 }
 
-/** Ties a keyframe's tilt, its rotation about the world's x and z, to its attitude sample. The yaw drifts and is free. */
+/** Ties a keyframe's tilt, its rotation about the world's x and z, to its attitude sample. The yaw is free. */
 function addGravity(equations, { camera, attitude, attitudeSigma, timingError }, poseIndices, attitudeBias) {
     const measured = attitude.clone().multiply(attitudeBias);
     const aligned = addYaw(measured, computeYawDifference(measured, camera.quaternion));

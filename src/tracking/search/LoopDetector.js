@@ -25,7 +25,7 @@ export class LoopDetector {
         this.nextCheckMs = -Infinity;
     }
 
-    /** Returns null, or { estimate, keyframes }: the corrected pose estimate and the keyframes from before the drift. */
+    /** Returns null, or { estimate, keyframes }: the corrected estimate and the keyframes from before the drift. */
     detectLoop(keyframes, frame, estimate) {
         if (frame.timestampMs < this.nextCheckMs) {
             return null;

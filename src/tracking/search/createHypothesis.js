@@ -2,7 +2,7 @@ import { computeViewDistance } from '../geometry/computeViewDistance.js';
 import { PlaneCamera } from '../geometry/PlaneCamera.js';
 import { addYaw } from '../geometry/rotations.js';
 
-// Most samples of a range spread evenly up to about its `usual` value, on either side of 0, and a few reach its maximum.
+// Most samples of a range spread evenly up to about `usual`, on either side of 0, and a few reach `maximum`.
 const LOG_HEIGHT_RANGE = { usual: 0.25, maximum: 0.6 };
 // In radians. `sigma` is the error that verification may correct.
 const DRIFTED_YAW_RANGE = { usual: 0, maximum: 0.08, sigma: 0.005 };

@@ -151,6 +151,14 @@ describe('after a pause that changes the yaw origin', () => {
     });
 });
 
+test('after a pause that keeps the yaw origin, tracking resumes at once from the opposite side', () => {
+    const getPose = createPath([{ timeMs: 0, azimuth: 170, elevation: 80 }]);
+    const before = simulate({ getPose: createPath([{ timeMs: 0, elevation: 80 }]) });
+    const results = track([...before, ...simulate({ getPose, startMs: 3000, endMs: 3300 })]);
+    expect(listStatuses(results)).toEqual(['searching', 'tracking']);
+    expectNoSliding(results);
+});
+
 test('every result is finite for any order of pictures, attitudes and intervals', () => {
     const frames = simulate({ getPose: getWanderingPose, isFrameRateLow: true });
     const step = fc.record({

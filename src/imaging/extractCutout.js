@@ -16,9 +16,11 @@ const MAX_SCREEN_SIDE_PX = 640;
 function measureForegroundRatio({ pixels, mask }) {
     let foregroundCount = 0;
     forEachRun(mask, (startIndex, endIndex) => {
+        let count = 0;
         for (let index = startIndex; index < endIndex; index++) {
-            foregroundCount += pixels[index] >>> 31;
+            count += pixels[index] >>> 31;
         }
+        foregroundCount += count;
     });
     return foregroundCount / pixels.length;
 }

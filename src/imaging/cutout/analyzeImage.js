@@ -4,7 +4,13 @@ import { estimatePaper } from './paper/estimatePaper.js';
 import { hasLightInk } from './paper/hasLightInk.js';
 import { RGB_BITS } from './pixels.js';
 
-const invertImage = (image) => ({ ...image, pixels: image.pixels.map((pixel) => pixel ^ RGB_BITS) });
+function invertImage(image) {
+    const pixels = image.pixels.slice();
+    for (let index = pixels.length - 1; index >= 0; index--) {
+        pixels[index] ^= RGB_BITS;
+    }
+    return { ...image, pixels };
+}
 
 /**
  * Finds the `paper` and the `ink` of `image`, which all filters share. Light ink is analyzed as its negative, so both
@@ -12,10 +18,10 @@ const invertImage = (image) => ({ ...image, pixels: image.pixels.map((pixel) => 
  */
 export function analyzeImage(image, { threshold, isScreenMode }) {
     const imageCells = summarizeCells(image);
-    const isLightInk = hasLightInk(imageCells);
+    const isLightInk = hasLightInk(image, imageCells);
     const darkInkImage = isLightInk ? invertImage(image) : image;
     const cells = isLightInk ? summarizeCells(darkInkImage) : imageCells;
-    const paper = estimatePaper(cells, { hasGlare: isScreenMode || isLightInk });
+    const paper = estimatePaper(darkInkImage, cells, { hasGlare: isScreenMode || isLightInk });
     const ink = findInk(darkInkImage, cells, paper, { threshold, isScreenMode, isLightInk });
     return { image, darkInkImage, isLightInk, paper, ink };
 }

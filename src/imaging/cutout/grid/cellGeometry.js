@@ -10,9 +10,21 @@ export function getCellBounds({ width, cellSize }, cellIndex, image) {
     return { left, top, right: Math.min(image.width, left + cellSize), bottom: Math.min(image.height, top + cellSize) };
 }
 
-/** Tells whether all four neighbors of a cell are flagged. */
-export const isSurrounded = (flags, index, { width }) =>
-    (flags[index - 1] & flags[index + 1] & flags[index - width] & flags[index + width]) === 1;
+export function getCellCenterIndex(grid, cellIndex, image) {
+    const { left, top, right, bottom } = getCellBounds(grid, cellIndex, image);
+    return ((top + bottom) >> 1) * image.width + ((left + right) >> 1);
+}
+
+/** Tells whether all four neighbors of a cell are flagged or beyond the grid. */
+export function isSurrounded(flags, index, { width }) {
+    const x = index % width;
+    return (
+        flags[index - width] !== 0 &&
+        flags[index + width] !== 0 &&
+        (x === 0 || flags[index - 1] !== 0) &&
+        (x === width - 1 || flags[index + 1] !== 0)
+    );
+}
 
 /** Returns the indices of the cells whose flag equals `value`, in raster order. */
 export function listFlaggedCells(flags, value = 1) {

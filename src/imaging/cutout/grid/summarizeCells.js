@@ -1,3 +1,5 @@
+import { packColor } from '../pixels.js';
+
 // Cell side in pixels per square root of the long side: 8 px at 1024 px and 4 px at 256 px.
 const CELL_SIZE_FACTOR = 0.25;
 // N-rooks pattern: the first sampled column of successive rows. It reads a quarter of the pixels, yet meets every
@@ -40,10 +42,10 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
     }
     const redSum = redBlueSum & 0xffff;
     const blueSum = redBlueSum >> 16;
-    const { means } = cells;
-    means[0][cellIndex] = redSum / sampleCount;
-    means[1][cellIndex] = (totalSum - redSum - blueSum) / sampleCount;
-    means[2][cellIndex] = blueSum / sampleCount;
+    const greenSum = totalSum - redSum - blueSum;
+    const signedGray = ((totalSum / (3 * sampleCount)) | 0) - 128;
+    cells.means[cellIndex] =
+        (signedGray << 24) | packColor(redSum / sampleCount, greenSum / sampleCount, blueSum / sampleCount);
     cells.minima[cellIndex] = minTotal / 3;
     cells.maxima[cellIndex] = maxTotal / 3;
     cells.darkestIndices[cellIndex] = origin + offsets[darkestSampleIndex];
@@ -51,7 +53,7 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
 
 /**
  * Reduces `image` to a grid of square cells. Returns the `grid` ({ width, height, cellSize }) and, per cell, the
- * `means` of red, green and blue, the `minima` and `maxima` of the gray level, and the `darkestIndices`.
+ * `means` (packed colors whose top byte is their gray level minus 128), the `minima` and `maxima` of the gray level, and the `darkestIndices`.
  */
 export function summarizeCells({ width, height, pixels }) {
     const cellSize = Math.max(1, Math.round(Math.sqrt(Math.max(width, height)) * CELL_SIZE_FACTOR));
@@ -59,7 +61,7 @@ export function summarizeCells({ width, height, pixels }) {
     const createPlane = () => new Uint8Array(grid.width * grid.height);
     const cells = {
         grid,
-        means: [createPlane(), createPlane(), createPlane()],
+        means: new Int32Array(grid.width * grid.height),
         minima: createPlane(),
         maxima: createPlane(),
         darkestIndices: new Int32Array(grid.width * grid.height),

@@ -5,22 +5,17 @@ import { createPaperSampler } from '../paper/createPaperSampler.js';
 export const DARK_OFFSET = 14;
 // Contrast per level of difference at each paper level, in 1/256.
 const GAINS = Int32Array.from({ length: 256 }, (_, level) => (255 << 8) / (level + DARK_OFFSET));
-// Up to this slope, in levels across two cells, one paper color serves a whole cell.
-const MAX_FLAT_SLOPE = 8;
+// Up to this slope, in levels across two cells, one paper color serves a whole cell. A steeper cell is subdivided.
+const MAX_FLAT_SLOPE = 16;
 
 /** The mean of the luminance contrast, which is sharp, and the strongest channel's, which sees yellow. Not clamped. */
 export function computeContrast(pixel, paperColor) {
     const paperRed = paperColor & 255;
     const paperGreen = (paperColor >> 8) & 255;
-    const paperBlue = paperColor >> 16;
-    return combineChannels(
-        (paperRed - (pixel & 255)) * GAINS[paperRed],
-        (paperGreen - ((pixel >> 8) & 255)) * GAINS[paperGreen],
-        (paperBlue - ((pixel >> 16) & 255)) * GAINS[paperBlue],
-    );
-}
-
-function combineChannels(red, green, blue) {
+    const paperBlue = (paperColor >> 16) & 255;
+    const red = (paperRed - (pixel & 255)) * GAINS[paperRed];
+    const green = (paperGreen - ((pixel >> 8) & 255)) * GAINS[paperGreen];
+    const blue = (paperBlue - ((pixel >> 16) & 255)) * GAINS[paperBlue];
     const redOrGreen = red > green ? red : green;
     return (red + 3 * green + 4 * (redOrGreen > blue ? redOrGreen : blue)) >> 11;
 }
@@ -36,30 +31,22 @@ export function measureCellContrast({ pixels }, { darkestIndices }, { colors, is
     return contrast;
 }
 
-// computeContrast with the paper's terms moved out of the loop.
-function measureFlatCell(contrast, { width, pixels }, { left, top, right, bottom }, paperColor) {
-    const red = paperColor & 255;
-    const green = (paperColor >> 8) & 255;
-    const blue = paperColor >> 16;
-    const redGain = GAINS[red];
-    const greenGain = GAINS[green];
-    const blueGain = GAINS[blue];
+// computeContrast, inlined and with the paper's terms moved out of the loop. It runs on every pixel near ink.
+function measureBlock(contrast, { width, pixels }, left, top, right, bottom, paperColor) {
+    const paperRed = paperColor & 255;
+    const paperGreen = (paperColor >> 8) & 255;
+    const paperBlue = (paperColor >> 16) & 255;
+    const redGain = GAINS[paperRed];
+    const greenGain = GAINS[paperGreen];
+    const blueGain = GAINS[paperBlue];
     for (let y = top; y < bottom; y++) {
         for (let index = y * width + left, end = y * width + right; index < end; index++) {
             const pixel = pixels[index];
-            contrast[index] = combineChannels(
-                (red - (pixel & 255)) * redGain,
-                (green - ((pixel >> 8) & 255)) * greenGain,
-                (blue - ((pixel >> 16) & 255)) * blueGain,
-            );
-        }
-    }
-}
-
-function measureSlopedCell(contrast, { width, pixels }, { left, top, right, bottom }, samplePaper) {
-    for (let y = top; y < bottom; y++) {
-        for (let x = left; x < right; x++) {
-            contrast[y * width + x] = computeContrast(pixels[y * width + x], samplePaper(x, y));
+            const red = (paperRed - (pixel & 255)) * redGain;
+            const green = (paperGreen - ((pixel >> 8) & 255)) * greenGain;
+            const blue = (paperBlue - ((pixel >> 16) & 255)) * blueGain;
+            const redOrGreen = red > green ? red : green;
+            contrast[index] = (red + green * 3 + (redOrGreen > blue ? redOrGreen : blue) * 4) >> 11;
         }
     }
 }
@@ -67,8 +54,19 @@ function measureSlopedCell(contrast, { width, pixels }, { left, top, right, bott
 /** Returns `measureCell(cellIndex, bounds)`, which writes the contrast of that cell's pixels to `contrast`. */
 export function createCellMeter(contrast, image, paper) {
     const samplePaper = createPaperSampler(paper);
-    return (cellIndex, bounds) =>
-        paper.slopes[cellIndex] <= MAX_FLAT_SLOPE
-            ? measureFlatCell(contrast, image, bounds, paper.colors[cellIndex])
-            : measureSlopedCell(contrast, image, bounds, samplePaper);
+    return (cellIndex, { left, top, right, bottom }) => {
+        const slope = paper.slopes[cellIndex];
+        if (slope <= MAX_FLAT_SLOPE) {
+            measureBlock(contrast, image, left, top, right, bottom, paper.colors[cellIndex]);
+            return;
+        }
+        const blockSize = Math.ceil(paper.grid.cellSize / Math.ceil(slope / MAX_FLAT_SLOPE));
+        for (let y = top; y < bottom; y += blockSize) {
+            const endY = y + blockSize < bottom ? y + blockSize : bottom;
+            for (let x = left; x < right; x += blockSize) {
+                const endX = x + blockSize < right ? x + blockSize : right;
+                measureBlock(contrast, image, x, y, endX, endY, samplePaper((x + endX) / 2, (y + endY) / 2));
+            }
+        }
+    };
 }

@@ -1,10 +1,10 @@
 import { getCellBounds, listFlaggedCells } from '../grid/cellGeometry.js';
 import { createCellMeter } from './measureContrast.js';
 
-function flagCellsAboveFloor(cellContrast, floors) {
+function flagCellsAboveFloor(cellContrast, { floors, noiseContrast }) {
     const flags = new Uint8Array(floors.length);
     for (let index = floors.length - 1; index >= 0; index--) {
-        if (cellContrast[index] > floors[index]) {
+        if (cellContrast[index] > floors[index] && cellContrast[index] > noiseContrast) {
             flags[index] = 1;
         }
     }
@@ -13,21 +13,21 @@ function flagCellsAboveFloor(cellContrast, floors) {
 
 /**
  * Measures the contrast of every pixel in the cells that hold ink. Region growing: it starts from the cells with a
- * sample above their floor and follows ink, but not rules, across cell borders. Returns the `contrast`, which is 0
+ * sample above their floor and the noise, and follows ink, but not rules, across cell borders. Returns the `contrast`, which is 0
  * elsewhere, and the measured `cellIndices` in raster order.
  */
-export function measureInkCells(image, paper, { cellContrast, floors, ruleLimits }) {
+export function measureInkCells(image, paper, { cellContrast, thresholds, rules }) {
     const { width, height } = image;
     const { grid } = paper;
     const contrast = new Uint8ClampedArray(width * height);
     const measureCell = createCellMeter(contrast, image, paper);
-    const isQueued = flagCellsAboveFloor(cellContrast, floors);
+    const isQueued = flagCellsAboveFloor(cellContrast, thresholds);
     const queue = listFlaggedCells(isQueued);
 
     function followInk(neighborIndex, firstIndex, lastIndex, stride) {
-        const floor = floors[neighborIndex];
+        const floor = thresholds.floors[neighborIndex];
         for (let index = firstIndex; index <= lastIndex && !isQueued[neighborIndex]; index += stride) {
-            if (contrast[index] > floor && contrast[index] >= (ruleLimits?.[index] ?? 0)) {
+            if (contrast[index] > floor && (!rules || contrast[index] >= rules.sampleLimit(index))) {
                 isQueued[neighborIndex] = 1;
                 queue.push(neighborIndex);
             }

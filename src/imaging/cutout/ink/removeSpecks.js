@@ -1,5 +1,5 @@
 import { getCellIndex, getCellIndexOfPixel } from '../grid/cellGeometry.js';
-import { dilatePlane } from '../grid/morphology.js';
+import { dilateFlags } from '../grid/dilateFlags.js';
 import { labelComponents } from '../mask/labelComponents.js';
 import { forEachRun } from '../mask/runMask.js';
 import { scaleLength } from '../pixels.js';
@@ -10,18 +10,22 @@ const MIN_DOT_CONTRAST = 60;
 const FRAGMENT_MASS_SHARE = 0.4;
 // The mean excess over the seed contrast that tells a faint stroke from a large smudge.
 const MIN_MEAN_EXCESS = 1;
+// The paper estimate cuts off the corners of a shadow, which then have some contrast.
+const SEED_PER_RELATIVE_SLOPE = 180;
 const FRAME_MARGIN_FRACTION = 0.012;
 const TABLE_MARGIN_FRACTION = 0.03;
 const MIN_INNER_SHARE = 0.15;
 
-function hasInkMass({ area, runs }, contrast, seedContrast, minExcess) {
-    let remainingExcess = Math.max(minExcess, MIN_MEAN_EXCESS * area);
-    for (let position = 0; position < runs.length && remainingExcess > 0; position += 2) {
-        for (let index = runs[position]; index < runs[position + 1]; index++) {
-            remainingExcess -= Math.max(0, contrast[index] - seedContrast);
+// A component's mass is the sum of its contrast above `getLevel(index)`, which is evaluated once per run.
+function hasInkMass({ area, runs }, contrast, getLevel, minMass) {
+    let remainingMass = Math.max(minMass, MIN_MEAN_EXCESS * area);
+    for (let position = 0; position < runs.length && remainingMass > 0; position += 2) {
+        const level = getLevel(runs[position]);
+        for (let index = runs[position], end = runs[position + 1]; index < end; index++) {
+            remainingMass -= contrast[index] > level ? contrast[index] - level : 0;
         }
     }
-    return remainingExcess <= 0;
+    return remainingMass <= 0;
 }
 
 function createMarginTest({ width, height }, { grid, isTable }) {
@@ -51,7 +55,7 @@ function createProximityTest(mask, grid) {
     const hasInk = new Uint8Array(grid.width * grid.height);
     const getCellOf = (index) => getCellIndexOfPixel(grid, index, mask);
     forEachRun(mask, (startIndex, endIndex) => hasInk.fill(1, getCellOf(startIndex), getCellOf(endIndex - 1) + 1));
-    const isNearInk = dilatePlane(hasInk, grid);
+    const isNearInk = dilateFlags(hasInk, grid);
     return ({ runs }) => isNearInk[getCellOf(runs[0])] || isNearInk[getCellOf(runs[runs.length - 1] - 1)];
 }
 
@@ -62,15 +66,19 @@ function createProximityTest(mask, grid) {
  */
 export function removeSpecks(mask, contrast, paper, { floor, seedContrast, inkContrast }) {
     const dotArea = (MIN_DOT_FRACTION * Math.max(mask.width, mask.height)) ** 2;
-    const minExcess = dotArea * Math.max(MIN_DOT_CONTRAST, inkContrast / 2);
+    const minMass = dotArea * Math.max(MIN_DOT_CONTRAST, inkContrast / 2);
+    const getSeedLevel = (index) => {
+        const cellIndex = getCellIndexOfPixel(paper.grid, index, mask);
+        return seedContrast + (SEED_PER_RELATIVE_SLOPE * paper.slopes[cellIndex]) / (paper.levels[cellIndex] + 1);
+    };
     const isInMargin = createMarginTest(mask, paper);
     const { components, selectComponents } = labelComponents(mask);
     const candidates = components.filter(
         (component) =>
-            hasInkMass(component, contrast, floor, FRAGMENT_MASS_SHARE * minExcess) &&
+            hasInkMass(component, contrast, () => floor, FRAGMENT_MASS_SHARE * minMass) &&
             !isInsideMargin(component, mask.width, isInMargin),
     );
-    const strokes = candidates.filter((component) => hasInkMass(component, contrast, seedContrast, minExcess));
+    const strokes = candidates.filter((component) => hasInkMass(component, contrast, getSeedLevel, minMass));
     const strokeMask = selectComponents(strokes);
     return strokes.length === candidates.length
         ? strokeMask

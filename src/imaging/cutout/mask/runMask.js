@@ -34,8 +34,13 @@ export const uniteMasks = (first, second) => ({
 });
 
 function invertRow(row, width) {
-    const bounds = [0].concat(row, width);
-    return bounds.slice(row[0] === 0 ? 2 : 0, bounds[row.length] === width ? -2 : bounds.length);
+    const inverted = row[0] === 0 ? row.slice(1) : [0, ...row];
+    if (inverted[inverted.length - 1] === width) {
+        inverted.pop();
+    } else {
+        inverted.push(width);
+    }
+    return inverted;
 }
 
 export const invertMask = (mask) => ({ ...mask, rows: mask.rows.map((row) => invertRow(row, mask.width)) });

@@ -1,12 +1,15 @@
 import { listFlaggedCells } from '../grid/cellGeometry.js';
 import { fillRegion, findRegions } from '../grid/findRegions.js';
-import { computeMeanAt } from '../statistics.js';
+import { computeMeanAt, computeQuantile, sampleEvenly } from '../statistics.js';
 import { classifyEdges } from './classifyEdges.js';
 
 const UNLABELED = -1;
 // Per cell of boundary. A shadow's edge is often partly hard, while ink's is hardly ever soft.
 const SOFT_AFFINITY = 2;
 const HARD_AFFINITY = -1;
+// Low enough to fall on the cells between strokes.
+const GRAIN_QUANTILE = 0.2;
+const MIN_GRAIN_CELL_COUNT = 12;
 
 // A neighbor beyond the grid is the cell itself.
 function listNeighbors(index, { width, height }) {
@@ -17,6 +20,18 @@ function listNeighbors(index, { width, height }) {
         index >= width ? index - width : index,
         index < width * (height - 1) ? index + width : index,
     ];
+}
+
+function createRegion(indices, planes, { minima, maxima }) {
+    const samples = sampleEvenly(indices);
+    const getRange = (index) => maxima[index] - minima[index];
+    return {
+        indices,
+        hardIndices: [],
+        color: planes.map((plane) => Math.round(computeMeanAt(plane, samples))),
+        grain: samples.length >= MIN_GRAIN_CELL_COUNT ? computeQuantile(samples.map(getRange), GRAIN_QUANTILE) : 0,
+        affinities: new Map(),
+    };
 }
 
 function addContact(region, neighbor, affinity) {
@@ -39,9 +54,7 @@ function growRegions(regions, { isFlat, isHard }, grid) {
                 labels[neighborIndex] = labels[index];
                 isPastHardEdge[neighborIndex] = isHardContact;
                 queue.push(neighborIndex);
-                if (!isHardContact) {
-                    region.indices.push(neighborIndex);
-                }
+                (isHardContact ? region.hardIndices : region.indices).push(neighborIndex);
             } else if (labels[neighborIndex] !== labels[index]) {
                 addContact(region, regions[labels[neighborIndex]], isHardContact ? HARD_AFFINITY : SOFT_AFFINITY);
             }
@@ -50,16 +63,14 @@ function growRegions(regions, { isFlat, isHard }, grid) {
 }
 
 /**
- * Segments three color planes into a region adjacency graph. Each region has the mean `color` of its flat cells, the
- * `indices` of those and of its soft edges, and `affinities`: per neighbor, positive if their boundary is soft.
+ * Segments the background into a region adjacency graph. Returns the flags `isHard` and the `regions`. Each has the
+ * mean `color` and the `grain` (gray range within a cell) of its flat cells, the `indices` of those and of its soft
+ * edges, the `hardIndices` of its hard edges, and `affinities`: per neighbor, positive if their boundary is soft.
  */
-export function buildRegionGraph(planes, grid) {
-    const edges = classifyEdges(planes, grid);
-    const regions = findRegions(edges.isFlat, grid).map((indices) => ({
-        indices,
-        color: planes.map((plane) => Math.round(computeMeanAt(plane, indices))),
-        affinities: new Map(),
-    }));
+export function buildRegionGraph(background, cells) {
+    const { planes, grid } = background;
+    const edges = classifyEdges(background);
+    const regions = findRegions(edges.isFlat, grid).map((indices) => createRegion(indices, planes, cells));
     growRegions(regions, edges, grid);
-    return regions;
+    return { regions, isHard: edges.isHard };
 }

@@ -1,22 +1,42 @@
 import { forEachScanLine } from '../grid/forEachScanLine.js';
-import { LOG_LEVELS, measureHueDifference } from './logColor.js';
+import { computeMedian, listSampleIndices } from '../statistics.js';
+import { hasPenumbra } from './hasPenumbra.js';
+import {
+    compareColors,
+    getCellColor,
+    LOG_LEVELS,
+    measureHueDifference,
+    SHADOW_HUE_PER_BRIGHTNESS,
+} from './logColor.js';
 
 // Steps are in log levels across two cells.
 const MAX_FLAT_BRIGHTNESS_STEP = 20;
-const MAX_FLAT_HUE_STEP = 6;
 const MAX_SOFT_BRIGHTNESS_STEP = 80;
-const MAX_SOFT_HUE_STEP = 14;
-// A shadow is lit by other light than its surroundings, so its hue shifts with its depth.
-const HUE_STEP_PER_BRIGHTNESS_STEP = 0.22;
+// Stains and moiré add their noise to the limits on hue.
+const MAX_FLAT_HUE_STEP = 3;
+const MAX_SOFT_HUE_STEP = 7;
+const SOFT_HUE_STEP_PER_NOISE = 3;
+// A larger step is still soft if it has a penumbra, as a shadow between a lamp and a window does.
+const MAX_PENUMBRA_HUE_EXCESS = 15;
+const MAX_PENUMBRA_HUE_PER_BRIGHTNESS = 1.3;
+
+function measureHueNoise(planes) {
+    const measureStep = (index) => compareColors(getCellColor(planes, index), getCellColor(planes, index + 2)).hue;
+    return computeMedian(Uint8ClampedArray.from(listSampleIndices(planes[0].length - 2), measureStep));
+}
 
 /**
  * Classifies each cell by the color step across it. Returns the flags `isFlat` and `isHard`. A cell with neither is on
  * a soft edge, such as a shadow's; a hard edge is a change of material.
  */
-export function classifyEdges([red, green, blue], grid) {
+export function classifyEdges(background) {
+    const [red, green, blue] = background.planes;
+    const hueNoise = measureHueNoise(background.planes);
+    const maxFlatHueStep = MAX_FLAT_HUE_STEP + hueNoise;
+    const maxSoftHueStep = MAX_SOFT_HUE_STEP + SOFT_HUE_STEP_PER_NOISE * hueNoise;
     const isFlat = new Uint8Array(red.length).fill(1);
     const isHard = new Uint8Array(red.length);
-    forEachScanLine(grid, (first, last, stride) => {
+    forEachScanLine(background.grid, (first, last, stride) => {
         for (let index = first, before = first; index <= last; before = index, index += stride) {
             const after = index < last ? index + stride : last;
             const redStep = LOG_LEVELS[red[after]] - LOG_LEVELS[red[before]];
@@ -24,10 +44,15 @@ export function classifyEdges([red, green, blue], grid) {
             const blueStep = LOG_LEVELS[blue[after]] - LOG_LEVELS[blue[before]];
             const hueStep = measureHueDifference(redStep, greenStep, blueStep);
             const brightnessStep = greenStep < 0 ? -greenStep : greenStep;
-            if (brightnessStep > MAX_FLAT_BRIGHTNESS_STEP || hueStep > MAX_FLAT_HUE_STEP) {
-                const maxHueStep = MAX_SOFT_HUE_STEP + HUE_STEP_PER_BRIGHTNESS_STEP * brightnessStep;
+            if (brightnessStep > MAX_FLAT_BRIGHTNESS_STEP || hueStep > maxFlatHueStep) {
                 isFlat[index] = 0;
-                isHard[index] ||= Number(brightnessStep > MAX_SOFT_BRIGHTNESS_STEP || hueStep > maxHueStep);
+                const hueExcess = hueStep - maxSoftHueStep - SHADOW_HUE_PER_BRIGHTNESS * brightnessStep;
+                if (!isHard[index] && (hueExcess > 0 || brightnessStep > MAX_SOFT_BRIGHTNESS_STEP)) {
+                    const isColored =
+                        hueExcess > MAX_PENUMBRA_HUE_EXCESS ||
+                        hueStep > MAX_PENUMBRA_HUE_PER_BRIGHTNESS * brightnessStep;
+                    isHard[index] = Number(isColored || !hasPenumbra(background, before, after));
+                }
             }
         }
     });

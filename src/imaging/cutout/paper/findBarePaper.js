@@ -1,6 +1,6 @@
 import { fillRegion } from '../grid/findRegions.js';
-import { buildRegionGraph } from './buildRegionGraph.js';
-import { LOG_LEVELS, measureHueDifference } from './logColor.js';
+import { compareColors } from './logColor.js';
+import { mergeSoftNeighbors } from './mergeSoftNeighbors.js';
 
 // Differences are in log levels.
 const MAX_BRIGHTNESS_DIFFERENCE = 35;
@@ -8,12 +8,18 @@ const MAX_HUE_DIFFERENCE = 9;
 const CANDIDATE_COUNT = 12;
 // A paper-colored region smaller than this share of the main one may be a highlight on the table.
 const MIN_SHEET_PART_SHARE = 0.05;
+const MAX_GRAIN_RATIO = 1.5;
+const GRAIN_MARGIN_LEVELS = 3;
 
 function isSameMaterial(region, other) {
-    const [red, green, blue] = region.color.map(
-        (level, channel) => LOG_LEVELS[level] - LOG_LEVELS[other.color[channel]],
-    );
-    return Math.abs(green) <= MAX_BRIGHTNESS_DIFFERENCE && measureHueDifference(red, green, blue) <= MAX_HUE_DIFFERENCE;
+    const { brightness, hue } = compareColors(region.color, other.color);
+    return brightness <= MAX_BRIGHTNESS_DIFFERENCE && hue <= MAX_HUE_DIFFERENCE;
+}
+
+// Light and shadow leave paper as smooth as it is. Crayon and most tables have a grain.
+function isGrainy(region, paperRegion) {
+    const gain = Math.max(1, region.color[1] / (paperRegion.color[1] + 1));
+    return region.grain > MAX_GRAIN_RATIO * gain * paperRegion.grain + GRAIN_MARGIN_LEVELS;
 }
 
 // The largest region of the material that is best at being large, bright and unsaturated.
@@ -28,23 +34,6 @@ function findMainRegion(regions) {
     return candidates[scores.indexOf(Math.max(...scores))];
 }
 
-// Adds each region whose boundary with the set is mostly soft. A vote, because one soft spot proves nothing.
-function addSoftNeighbors(seeds) {
-    const members = [...seeds];
-    const memberSet = new Set(members);
-    const sumAffinity = ({ affinities }) =>
-        [...affinities].reduce((sum, [neighbor, affinity]) => sum + (memberSet.has(neighbor) ? affinity : 0), 0);
-    for (let position = 0; position < members.length; position++) {
-        for (const [neighbor, affinity] of members[position].affinities) {
-            if (affinity > 0 && !memberSet.has(neighbor) && sumAffinity(neighbor) > 0) {
-                memberSet.add(neighbor);
-                members.push(neighbor);
-            }
-        }
-    }
-    return members;
-}
-
 function flagRegions(regions, { width, height }) {
     const flags = new Uint8Array(width * height);
     regions.forEach(({ indices }) => fillRegion(flags, indices, 1));
@@ -52,11 +41,10 @@ function flagRegions(regions, { width, height }) {
 }
 
 /**
- * Finds the paper in the stroke-free color `planes`: the main region, the regions of its color, and the shadows on
+ * Finds the paper among `regions`: the main region, the regions of its color, and the shadows on
  * them. Returns the paper's `color`, the flags `isBare` for all of it, and `isSheet` without its small islands.
  */
-export function findBarePaper(planes, grid) {
-    const regions = buildRegionGraph(planes, grid);
+export function findBarePaper(regions, grid) {
     if (regions.length === 0) {
         const isBare = new Uint8Array(grid.width * grid.height).fill(1);
         return { color: [255, 255, 255], isBare, isSheet: isBare };
@@ -66,9 +54,10 @@ export function findBarePaper(planes, grid) {
     const largeParts = parts.filter(
         ({ indices }) => indices.length >= MIN_SHEET_PART_SHARE * mainRegion.indices.length,
     );
+    const smoothRegions = regions.filter((region) => !isGrainy(region, mainRegion));
     return {
         color: mainRegion.color,
-        isBare: flagRegions(addSoftNeighbors(parts), grid),
-        isSheet: flagRegions(addSoftNeighbors(largeParts), grid),
+        isBare: flagRegions(mergeSoftNeighbors(parts, smoothRegions), grid),
+        isSheet: flagRegions(mergeSoftNeighbors(largeParts, smoothRegions), grid),
     };
 }

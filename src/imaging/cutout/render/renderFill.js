@@ -9,6 +9,7 @@ import { getFillColor } from './palette.js';
 // The fill ends this far inside the silhouette, so that it does not show through the outline's soft edge.
 const FILL_INSET_FRACTION = 0.003;
 const MIN_FILL_INSET_PX = 2;
+const MAX_FAINT_CONTRAST = 95;
 
 function findFilledArea(silhouette, strokes) {
     const inset = Math.max(MIN_FILL_INSET_PX, scaleLength(silhouette, FILL_INSET_FRACTION));
@@ -22,7 +23,7 @@ function findFilledArea(silhouette, strokes) {
 export function renderFill(analysis) {
     const { ink, isLightInk } = analysis;
     const { coverage } = ink;
-    const mask = fillOutlines(ink.mask);
+    const mask = fillOutlines(ink.mask, { isFaintInk: ink.inkContrast <= MAX_FAINT_CONTRAST });
     const interior = findFilledArea(mask, ink.mask);
     const fillColor = getFillColor(isLightInk);
     const getColor = createLightingCorrector(analysis, { shouldDeepenInk: true });

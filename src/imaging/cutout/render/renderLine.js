@@ -1,4 +1,4 @@
-import { getCellIndex } from '../grid/cellGeometry.js';
+import { getCellIndex, isSurrounded, listFlaggedCells } from '../grid/cellGeometry.js';
 import { forEachRun, uniteMasks } from '../mask/runMask.js';
 import { scaleLength } from '../pixels.js';
 import { computeQuantile } from '../statistics.js';
@@ -6,6 +6,8 @@ import { closeGrain } from './closeGrain.js';
 import { getStrokeColor } from './palette.js';
 
 const OUTLINE_WIDTH_FRACTION = 0.005;
+// Fewer solid cells are a knot of strokes.
+const MIN_SHADED_CELL_COUNT = 8;
 const DARKEST_INK_QUANTILE = 0.97;
 const MIN_SHADE_ALPHA = 132;
 // Shares of the darkest ink's darkness between which a solid area goes from MIN_SHADE_ALPHA to opaque.
@@ -41,6 +43,7 @@ function shadeSolidAreas(output, color, interior, { darkInkImage: { width, pixel
 /** The Line filter: the ink in one color. */
 export function renderLine(analysis) {
     const { mask, coverage } = analysis.ink;
+    const { isSolid, grid } = analysis.paper;
     const color = getStrokeColor(analysis.isLightInk);
     const output = new Int32Array(coverage.length);
     forEachRun(mask, (startIndex, endIndex) => {
@@ -48,7 +51,9 @@ export function renderLine(analysis) {
             output[index] = color | (coverage[index] << 24);
         }
     });
-    if (!analysis.paper.isSolid.includes(1)) {
+    if (
+        listFlaggedCells(isSolid).filter((index) => isSurrounded(isSolid, index, grid)).length < MIN_SHADED_CELL_COUNT
+    ) {
         return { pixels: output, mask };
     }
     const interior = closeGrain(mask, analysis.paper, scaleLength(mask, OUTLINE_WIDTH_FRACTION));

@@ -1,8 +1,8 @@
 import { getCellIndex } from '../grid/cellGeometry.js';
 import { computeContrast } from '../ink/measureContrast.js';
 import { scaleLength } from '../pixels.js';
-import { computeMedian, computeQuantile } from '../statistics.js';
-import { drawRuleLimits } from './drawRuleLimits.js';
+import { computeMedian, computeQuantile, sampleEvenly } from '../statistics.js';
+import { createLimitSampler } from './createLimitSampler.js';
 import { interpolateLine, traceLines } from './traceLines.js';
 
 // Contrasts run from 0 to 255.
@@ -15,13 +15,13 @@ const PROFILE_QUANTILE = 0.7;
 const PROFILE_SAMPLE_COUNT = 24;
 const MIN_EQUAL_GAP_COUNT = 4;
 const GAP_TOLERANCE = 0.12;
+const MAX_SLOPE_DIFFERENCE = 0.02;
 const MAX_FOLD_DEVIATION_FRACTION = 0.002;
 const MIN_FOLD_HIT_SHARE = 0.9;
 
 // The line's typical contrast at each offset across it.
 function measureProfile({ hits, isVertical }, { width, height, pixels }, { grid, colors }) {
-    const interval = Math.ceil(hits.length / PROFILE_SAMPLE_COUNT);
-    const samples = hits.filter((_, index) => index % interval === 0);
+    const samples = sampleEvenly(hits, PROFILE_SAMPLE_COUNT);
     const measureAt = (x, y) => computeContrast(pixels[y * width + x], colors[getCellIndex(grid, x, y)]);
     return PROFILE_OFFSETS_PX.map((offset) => {
         const contrasts = Uint8ClampedArray.from(samples, ({ u, v }) => {
@@ -53,6 +53,12 @@ function isEvenlySpaced(lines) {
     return gaps.some((pitch) => countEqualGaps(pitch) >= MIN_EQUAL_GAP_COUNT);
 }
 
+// A drawn line can cross the whole sheet too, but at its own angle. A margin line is nearly alone on its axis.
+function isAligned(line, lines) {
+    const isParallel = (other) => other !== line && Math.abs(other.slope - line.slope) <= MAX_SLOPE_DIFFERENCE;
+    return lines.length <= MIN_EQUAL_GAP_COUNT || lines.some(isParallel);
+}
+
 function isFold({ hits, hitShare, contrast }, image) {
     const chord = [hits[0], hits[hits.length - 1]];
     const maxDeviation = scaleLength(image, MAX_FOLD_DEVIATION_FRACTION);
@@ -64,21 +70,19 @@ function isFold({ hits, hitShare, contrast }, image) {
  * Finds the lines that belong to the sheet. Printed rules and grids are faint, cross the whole sheet and repeat at
  * even intervals; a fold is alone, but fainter and dead straight.
  *
- * Returns null if there are none, and otherwise the median `contrast` of the rules (0 for folds alone), the contrast
- * `limits` that the lines explain per pixel, and `isRule` for the cells whose darkest sample they explain.
+ * Returns null if there are none, and otherwise the median `contrast` of the rules (0 for folds alone) and
+ * `sampleLimit(index)`, the contrast that the lines explain at a pixel.
  */
-export function findRules(image, { darkestIndices }, paper, cellContrast) {
+export function findRules(image, paper) {
     const families = [false, true].map((isVertical) => findFaintLines(image, paper, isVertical));
     const isRuled = families.some(isEvenlySpaced);
-    const lines = families.flat().filter((line) => isRuled || isFold(line, image));
+    const lines = families.flatMap((family) =>
+        family.filter((line) => (isRuled && isAligned(line, family)) || isFold(line, image)),
+    );
     if (lines.length === 0) {
         return null;
     }
     const contrast = computeMedian(lines.map((line) => line.contrast));
     const rules = lines.filter((line) => line.contrast <= MAX_CONTRAST_PER_MEDIAN * contrast);
-    const limits = drawRuleLimits(rules, image);
-    const isRule = cellContrast.map((sampleContrast, index) =>
-        sampleContrast < limits[darkestIndices[index]] ? 1 : 0,
-    );
-    return { contrast: isRuled ? contrast : 0, limits, isRule };
+    return { contrast: isRuled ? contrast : 0, sampleLimit: createLimitSampler(rules, image) };
 }

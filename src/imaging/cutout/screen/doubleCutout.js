@@ -4,7 +4,7 @@ import { averageColors, RGB_BITS } from '../pixels.js';
 // Linear interpolation a quarter of the way from `center` to each of two neighbors.
 function interpolatePixel(center, horizontal, vertical) {
     if ((center & horizontal & vertical) >>> 24 === 255) {
-        return averageColors(center, center, horizontal, vertical);
+        return averageColors(center, averageColors(horizontal, vertical));
     }
     // A transparent neighbor has no color to contribute.
     const alpha = (2 * (center >>> 24) + (horizontal >>> 24) + (vertical >>> 24)) >> 2;
@@ -17,18 +17,20 @@ export function doubleCutout({ pixels, mask }, { width, height }) {
     const doubledMask = { width, height, rows };
     const doubled = new Int32Array(width * height);
     forEachRun(doubledMask, (startIndex, endIndex, y) => {
-        const origin = (y >> 1) * mask.width;
-        const neighborOrigin = getNeighbor(y, mask.height) * mask.width;
-        for (let index = startIndex, x = startIndex - y * width; index < endIndex; index++, x++) {
-            const horizontal = pixels[origin + getNeighbor(x, mask.width)];
-            doubled[index] = interpolatePixel(pixels[origin + (x >> 1)], horizontal, pixels[neighborOrigin + (x >> 1)]);
+        const sourceY = y >> 1;
+        const neighborY = Math.max(0, Math.min(mask.height - 1, sourceY + (y & 1 ? 1 : -1)));
+        const verticalOffset = (neighborY - sourceY) * mask.width;
+        const first = sourceY * mask.width;
+        const last = first + mask.width - 1;
+        let source = first + ((startIndex - y * width) >> 1);
+        for (let index = startIndex; index < endIndex; index += 2, source++) {
+            const center = pixels[source];
+            const vertical = pixels[source + verticalOffset];
+            doubled[index] = interpolatePixel(center, source > first ? pixels[source - 1] : center, vertical);
+            if (index + 1 < endIndex) {
+                doubled[index + 1] = interpolatePixel(center, source < last ? pixels[source + 1] : center, vertical);
+            }
         }
     });
     return { pixels: doubled, mask: doubledMask };
-}
-
-// The second nearest source coordinate to a doubled coordinate.
-function getNeighbor(coordinate, sourceLength) {
-    const neighbor = (coordinate >> 1) + (coordinate & 1 ? 1 : -1);
-    return neighbor >= 0 && neighbor < sourceLength ? neighbor : coordinate >> 1;
 }

@@ -9,12 +9,8 @@ export function halveImage({ width, height, pixels }) {
         const down = y < height - 1 ? width : 0;
         for (let index = y * width, last = index + width - 1; index <= last; index += 2) {
             const next = index < last ? index + 1 : last;
-            halved[targetIndex++] = averageColors(
-                pixels[index],
-                pixels[next],
-                pixels[index + down],
-                pixels[next + down],
-            );
+            const upper = averageColors(pixels[index], pixels[next]);
+            halved[targetIndex++] = averageColors(upper, averageColors(pixels[index + down], pixels[next + down]));
         }
     }
     return { width: halfWidth, height: halfHeight, pixels: halved };

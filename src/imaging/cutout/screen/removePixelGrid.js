@@ -2,7 +2,7 @@ import { computeMedian } from '../statistics.js';
 import { blurImage } from './blurImage.js';
 
 const MAX_BLUR_COUNT = 4;
-const MAX_RIPPLE_LEVELS = 14;
+const MAX_RIPPLE_LEVELS = 20;
 const PROBE_COUNT = 499;
 const PROBE_LENGTH_PX = 4;
 

@@ -46,6 +46,12 @@ describe.each(['line', 'fill', 'color'])('edges of the %s filter', (filter) => {
     });
 });
 
+test.each(['fill', 'color'])('the %s filter with shouldFixLighting draws dull chalk in white', (filter) => {
+    const chalk = paintShape(createRing(RADIUS), [135, 165, 130]);
+    const bitmap = applyFilter(filter, [chalk], { background: [60, 110, 55], shouldFixLighting: true });
+    expect(Math.min(...getPixel(bitmap, CENTER + RADIUS, CENTER))).toBeGreaterThan(240);
+});
+
 describe('Line', () => {
     test('draws all strokes in one color', () => {
         const pixels = listVisiblePixels(applyFilter('line', [OUTLINE, paintShape(createRing(50), RED)]));
@@ -90,6 +96,16 @@ describe('Fill', () => {
         expect(
             getAlpha(applyFilter('fill', [paintShape(createRing(RADIUS, { centerX: 80 }), BLACK)]), 80, CENTER),
         ).toBe(255);
+    });
+
+    test('fills a small hand that the frame cuts', () => {
+        const hand = paintShape(createRing(25, { centerX: 15 }), BLACK);
+        expect(getAlpha(applyFilter('fill', [OUTLINE, hand]), 15, CENTER)).toBe(255);
+    });
+
+    test('bridges a longer gap in faint pencil', () => {
+        const outline = paintShape(createRing(RADIUS), FAINT_PENCIL);
+        expect(getAlpha(applyFilter('fill', [outline, cutGap(18)]), CENTER, CENTER)).toBe(255);
     });
 
     test('leaves the space between two legs that reach the frame', () => {

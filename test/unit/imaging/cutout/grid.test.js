@@ -1,7 +1,8 @@
+import { closeColors } from '../../../../src/imaging/cutout/grid/closeColors.js';
+import { dilateFlags } from '../../../../src/imaging/cutout/grid/dilateFlags.js';
 import { fillBasins } from '../../../../src/imaging/cutout/grid/fillBasins.js';
 import { findRegions } from '../../../../src/imaging/cutout/grid/findRegions.js';
 import { inpaintPlanes } from '../../../../src/imaging/cutout/grid/inpaintPlanes.js';
-import { closePlane, dilatePlane } from '../../../../src/imaging/cutout/grid/morphology.js';
 
 // Applies `operation` to a plane written as rows of digits.
 function transformRows(rows, operation) {
@@ -11,17 +12,16 @@ function transformRows(rows, operation) {
 }
 
 test.each([
-    ['removes a narrow valley', '9911999', 1, '9999999'],
-    ['keeps a wide valley', '9911199', 1, '9911199'],
-    ['removes a wider valley with radius 2', '9111199', 2, '9999999'],
-    ['keeps a strip on the border', '1999999', 2, '1999999'],
-    ['keeps a single cell', '5', 2, '5'],
-])('closePlane %s', (_, row, radius, expected) => {
-    expect(transformRows([row], (plane, grid) => closePlane(plane, grid, radius))).toEqual([expected]);
+    ['removes a narrow valley', '9911999', '9999999'],
+    ['keeps a wide valley', '9911199', '9911199'],
+    ['keeps a strip on the border', '1999999', '1999999'],
+    ['keeps a single cell', '5', '5'],
+])('closeColors %s', (_, row, expected) => {
+    expect(transformRows([row], closeColors)).toEqual([expected]);
 });
 
-test('dilatePlane does not wrap around the border', () => {
-    expect(transformRows(['0001', '0000', '0000'], dilatePlane)).toEqual(['0011', '0011', '0000']);
+test('dilateFlags does not wrap around the border', () => {
+    expect(transformRows(['00001', '10000', '00000'], dilateFlags)).toEqual(['11011', '11011', '11000']);
 });
 
 test('fillBasins raises a basin to its lowest outlet', () => {

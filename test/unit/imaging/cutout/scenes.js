@@ -30,6 +30,15 @@ export function createRules(pitch, angleDegrees) {
     };
 }
 
+/** White noise from 0 to 1, by an integer hash of the position. */
+export function sampleNoise(x, y) {
+    const hash = Math.imul(x, 0x27d4eb2d) ^ Math.imul(y, 0x165667b1);
+    return (Math.imul(hash ^ (hash >>> 15), 0x2c1b3c6d) >>> 8) / 2 ** 24;
+}
+
+export const addNoise = (amplitudeLevels) => (color, x, y) =>
+    color.map((level) => level + amplitudeLevels * (2 * sampleNoise(x, y) - 1));
+
 export const paintShape = (shape, ink) => (color, x, y) => {
     const coverage = shape(x, y);
     return coverage === 0 ? color : color.map((level, channel) => level + (ink[channel] - level) * coverage);

@@ -1,5 +1,6 @@
 import { extractCutout } from '../../../../src/imaging/extractCutout.js';
 import {
+    addNoise,
     BLACK,
     CENTER,
     createDisc,
@@ -14,6 +15,7 @@ import {
     PAPER,
     RED,
     renderScene,
+    sampleNoise,
     SIZE,
     tintShape,
 } from './scenes.js';
@@ -23,23 +25,41 @@ const WHOLE_FRAME = () => 1;
 const RULE_TINT = [0.72, 0.8, 0.92];
 const WOOD = [130, 80, 40];
 const CHALK = [235, 235, 230];
+const GREEN = [60, 150, 70];
+const SHADOW_TINT = [0.55, 0.56, 0.6];
+const GRASS = (x, y) => Number(y > 330 + 6 * Math.sin(x / 17));
 
 const extractLine = (layers, sceneOptions, options) =>
     extractCutout(renderScene(layers, sceneOptions), { filter: 'line', ...options });
 const paintSurround = (sheet, color) => paintShape((x, y) => 1 - sheet(x, y), color);
+const printGrid = (pitch, angleDegrees, tint = RULE_TINT) =>
+    [angleDegrees, angleDegrees + 90].map((angle) => tintShape(createRules(pitch, angle), tint));
 
 describe.each([
     ['a gradient', [tintShape((x) => x / SIZE, [0.35, 0.35, 0.35])]],
     ['a hard shadow', [tintShape(createDisc(220, 0, SIZE, 8), [0.5, 0.52, 0.57])]],
+    [
+        'two overlapping shadows',
+        [20, 380].map((centerX) => tintShape(createDisc(230, centerX, CENTER, 8), SHADOW_TINT)),
+    ],
+    ['a blue shadow', [tintShape(createDisc(220, 0, SIZE, 12), [0.5, 0.6, 0.7])]],
     ['dim warm light', [tintShape(WHOLE_FRAME, [0.6, 0.45, 0.28])]],
     ['a torch hot spot', [tintShape((x, y) => 1 - createDisc(130, 180, 190, 260)(x, y), [0.4, 0.4, 0.4])]],
     ['green paper', [tintShape(WHOLE_FRAME, [0.6, 0.9, 0.55])]],
     ['rules', [tintShape(createRules(24, 3), RULE_TINT)]],
     ['diagonal rules', [tintShape(createRules(24, 35), RULE_TINT)]],
-    ['a grid', [tintShape(createRules(22, -4), RULE_TINT), tintShape(createRules(22, 86), RULE_TINT)]],
+    ['a grid', printGrid(22, -4)],
+    ['a grid tilted by 33 degrees', printGrid(22, 33)],
+    ['a fine grid tilted by 44 degrees', printGrid(12, 44)],
     ['a fold', [tintShape(createRect(0, 150, SIZE, 152), [0.86, 0.86, 0.86])]],
     ['a table on one side', [paintShape((x, y) => Number(x > 340 + y / 20), WOOD)]],
     ['a table on all sides', [paintSurround(createRect(40, 30, 360, 370), WOOD)]],
+    ['a green table on one side', [paintShape((x, y) => Number(y > 330 + x / 20), GREEN)]],
+    ['a table beyond a curled edge', [paintSurround(createDisc(900, CENTER, -560), WOOD)]],
+    [
+        'a speckled gray table',
+        [paintShape((x, y) => Number(x > 330) * (0.6 + 0.4 * sampleNoise(x, y)), [110, 108, 104])],
+    ],
     ['a black table larger than the sheet', [paintSurround(createRect(70, 70, 330, 330), BLACK)]],
 ])('with %s', (_, layers) => {
     test('keeps the stroke and nothing else', () => {
@@ -63,8 +83,42 @@ test.each([
     ['a thick stroke across a corner', (x, y) => Number(Math.abs(x + y - 100) < 18), BLACK],
     ['an area that the frame cuts', createDisc(120, 30), RED],
     ['an area over a corner of the frame', createDisc(130, 70, 70), RED],
+    ['grass along a whole side', GRASS, GREEN],
+    ['a pale sky along a whole side', (x, y) => GRASS(x, SIZE - y), [165, 195, 215]],
 ])('keeps %s', (_, shape, ink) => {
     expect(measureF(extractLine([paintShape(shape, ink)]).bitmap, shape)).toBeGreaterThan(0.93);
+});
+
+describe('with grass that reaches the edge of the sheet', () => {
+    const { bitmap } = extractLine([paintShape(GRASS, GREEN), paintSurround(createRect(40, 30, 360, 380), WOOD)]);
+
+    test('keeps the grass', () => {
+        expect(getAlpha(bitmap, CENTER, 355)).toBe(255);
+    });
+
+    test('drops the table beyond it', () => {
+        expect(getAlpha(bitmap, CENTER, 390)).toBe(0);
+    });
+});
+
+test.each([
+    ['a colored shape on black', createDisc(210), [110, 240, 150], BLACK],
+    ['a black shape on paper', createDisc(240), BLACK, PAPER],
+])('keeps %s that the frame cuts on all sides', (_, shape, ink, background) => {
+    expect(measureF(extractLine([paintShape(shape, ink)], { background }).bitmap, shape)).toBeGreaterThan(0.97);
+});
+
+test('keeps faint pencil in a dim, noisy shadow', () => {
+    const light = [tintShape(WHOLE_FRAME, [0.6, 0.6, 0.6]), tintShape(createDisc(260, 0, SIZE, 12), SHADOW_TINT)];
+    expect(measureF(extractLine([paintShape(RING, FAINT_PENCIL), ...light, addNoise(6)]).bitmap, RING)).toBeGreaterThan(
+        0.85,
+    );
+});
+
+test('keeps a drawn line that crosses the whole sheet at an angle to the rules', () => {
+    const line = (x, y) => Number(Math.abs(y - 150 - x / 4) < 1.2);
+    const { bitmap } = extractLine([paintShape(line, [160, 158, 154]), tintShape(createRules(24, 0), RULE_TINT)]);
+    expect(measureF(bitmap, line)).toBeGreaterThan(0.8);
 });
 
 test('keeps pencil that is fainter than the rules it crosses', () => {

@@ -1,12 +1,18 @@
 import { getPixelView } from '../bitmap.js';
-import { OPAQUE, packColor, RGB_BITS } from './pixels.js';
+import { OPAQUE, packColor, RGB_BITS, scaleLength } from './pixels.js';
 
-// This loop reads every pixel, so it takes four per iteration.
-function isOpaque(pixels) {
-    const { length } = pixels;
-    let commonBits = pixels.subarray(0, length % 4).reduce((bits, pixel) => bits & pixel, OPAQUE);
-    for (let index = length % 4; index < length; index += 4) {
-        commonBits &= pixels[index] & pixels[index + 1] & pixels[index + 2] & pixels[index + 3];
+// A transparent patch that fits between the samples is no larger than a speck. The fraction is of the long side.
+const ALPHA_SAMPLE_FRACTION = 0.005;
+
+// Samples along diagonals, which meet every row and column.
+function isOpaque(image) {
+    const { width, height, pixels } = image;
+    const interval = scaleLength(image, ALPHA_SAMPLE_FRACTION);
+    let commonBits = OPAQUE;
+    for (let y = 0; y < height; y++) {
+        for (let index = y * width + (y % interval), end = (y + 1) * width; index < end; index += interval) {
+            commonBits &= pixels[index];
+        }
     }
     return commonBits === OPAQUE;
 }
@@ -27,5 +33,5 @@ function compositeOverWhite(pixel) {
 /** Returns `bitmap` composited over white, as a read-only image: it shares the memory of an opaque bitmap. */
 export function flattenBitmap({ width, height, data }) {
     const pixels = getPixelView({ data: data.byteOffset % 4 === 0 ? data : new Uint8Array(data) });
-    return { width, height, pixels: isOpaque(pixels) ? pixels : pixels.map(compositeOverWhite) };
+    return { width, height, pixels: isOpaque({ width, height, pixels }) ? pixels : pixels.map(compositeOverWhite) };
 }

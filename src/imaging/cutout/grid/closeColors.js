@@ -41,10 +41,14 @@ function padColors(colors, { width, height }, margin) {
 }
 
 /**
- * Morphological closing: removes dark features up to two cells wide and leaves the edges of wider ones in position. A
- * feature that runs along the border counts as continuing beyond it.
+ * Morphological closing: removes dark features up to 2 * `radius` cells wide and leaves the edges of wider ones in
+ * position. A feature that runs along the border counts as continuing beyond it.
  */
-export function closeColors(colors, grid) {
-    const paddedGrid = { width: grid.width + 2, height: grid.height + 2 };
-    return filterColors(filterColors(padColors(colors, grid, 2), paddedGrid, DILATION), grid, EROSION);
+export function closeColors(colors, grid, radius) {
+    let closed = padColors(colors, grid, 2 * radius);
+    for (let margin = 2 * radius - 1; margin >= 0; margin--) {
+        const paddedGrid = { width: grid.width + 2 * margin, height: grid.height + 2 * margin };
+        closed = filterColors(closed, paddedGrid, margin >= radius ? DILATION : EROSION);
+    }
+    return closed;
 }

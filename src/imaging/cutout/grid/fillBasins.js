@@ -1,7 +1,8 @@
 // Lowers each interior cell to the level at which it drains through the two neighbors that the scan has just visited.
+// Returns the largest drop.
 function drainScan(levels, plane, { width, height }, direction) {
     const rowStep = direction * width;
-    let hasChanged = false;
+    let maxDrop = 0;
     for (let row = 1; row < height - 1; row++) {
         const first = direction > 0 ? row * width + 1 : (height - row) * width - 2;
         const end = first + direction * Math.max(0, width - 2);
@@ -13,29 +14,30 @@ function drainScan(levels, plane, { width, height }, direction) {
                 const vertical = levels[index - rowStep];
                 const outlet = vertical < previous ? vertical : previous;
                 if (outlet < level) {
-                    level = outlet > floor ? outlet : floor;
+                    const drop = level - (outlet > floor ? outlet : floor);
+                    level -= drop;
                     levels[index] = level;
-                    hasChanged = true;
+                    maxDrop = drop > maxDrop ? drop : maxDrop;
                 }
             }
             previous = level;
         }
     }
-    return hasChanged;
+    return maxDrop;
 }
 
 /**
  * Raises every dark basin of `plane` to the level at which it drains to the border. Grayscale reconstruction by
- * erosion, in alternating raster scans.
+ * erosion, in alternating raster scans, until one lowers no cell by more than `tolerance`.
  */
-export function fillBasins(plane, grid) {
+export function fillBasins(plane, grid, tolerance = 0) {
     const levels = plane.slice();
     for (let y = 1; y < grid.height - 1; y++) {
         levels.fill(255, y * grid.width + 1, (y + 1) * grid.width - 1);
     }
     drainScan(levels, plane, grid, 1);
     let direction = -1;
-    while (drainScan(levels, plane, grid, direction)) {
+    while (drainScan(levels, plane, grid, direction) > tolerance) {
         direction = -direction;
     }
     return levels;

@@ -2,8 +2,6 @@
 import { computeQuantile, estimateMedian } from '../statistics.js';
 import { DARK_OFFSET } from './measureContrast.js';
 
-const NOISE_SAMPLE_INTERVAL_CELLS = 7;
-const NOISE_QUANTILE = 0.3;
 const INK_QUANTILE = 0.75;
 
 // The floor is the contrast up to which a pixel is paper.
@@ -36,16 +34,6 @@ const EDGE_FACTORS = [0.6, 1.35];
 const getFactor = ([lowest, highest], threshold) =>
     (threshold < 50 ? lowest : highest) ** (Math.abs(threshold - 50) / 50);
 
-function measureNoise(cellContrast, { isTable, isSolid }, isRule) {
-    const samples = [];
-    for (let index = 0; index < cellContrast.length; index += NOISE_SAMPLE_INTERVAL_CELLS) {
-        if (!isTable[index] && !isSolid[index] && !isRule[index]) {
-            samples.push(cellContrast[index]);
-        }
-    }
-    return computeQuantile(samples, NOISE_QUANTILE);
-}
-
 function computeCellFloors({ levels, slopes, isTable }, { floor, noiseFloor, slopeGain }) {
     // Noise is about constant in levels, so its contrast grows where the paper is darker.
     const noiseLevels = noiseFloor * (estimateMedian(levels) + DARK_OFFSET);
@@ -71,8 +59,8 @@ function computeEdgeLevels({ threshold, isScreenMode, isLightInk }) {
  * light, the `floors` per cell, the `noiseContrast` that bare paper stays below, the `edgeLevels` per peak contrast, the
  * `seedContrast` that part of every stroke must exceed, and the typical `inkContrast`.
  */
-export function chooseThresholds(cellContrast, paper, { isRule, ruleContrast }, options) {
-    const noiseFloor = Math.min(MAX_NOISE_FLOOR, FLOOR_PER_NOISE * measureNoise(cellContrast, paper, isRule));
+export function chooseThresholds(cellContrast, paper, { noise, ruleContrast }, options) {
+    const noiseFloor = Math.min(MAX_NOISE_FLOOR, FLOOR_PER_NOISE * noise);
     const ruleFloor = Math.min(MAX_RULE_FLOOR, FLOOR_PER_RULE * ruleContrast);
     const paperFloor = Math.max(options.isScreenMode ? MIN_SCREEN_FLOOR : MIN_FLOOR, noiseFloor, ruleFloor);
     const inkContrast = computeQuantile(cellContrast, INK_QUANTILE, Math.ceil(SEED_PER_FLOOR * paperFloor));

@@ -11,7 +11,7 @@ const FRAGMENT_MASS_SHARE = 0.4;
 // The mean excess over the seed contrast that tells a faint stroke from a large smudge.
 const MIN_MEAN_EXCESS = 1;
 // The paper estimate cuts off the corners of a shadow, which then have some contrast.
-const SEED_PER_RELATIVE_SLOPE = 180;
+const SEED_PER_RELATIVE_SLOPE = 110;
 const FRAME_MARGIN_FRACTION = 0.012;
 const TABLE_MARGIN_FRACTION = 0.03;
 const MIN_INNER_SHARE = 0.15;

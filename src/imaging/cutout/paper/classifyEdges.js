@@ -5,24 +5,37 @@ import {
     compareColors,
     getCellColor,
     LOG_LEVELS,
+    MAX_SHADOW_BRIGHTNESS_STEP,
     measureHueDifference,
     SHADOW_HUE_PER_BRIGHTNESS,
 } from './logColor.js';
 
 // Steps are in log levels across two cells.
 const MAX_FLAT_BRIGHTNESS_STEP = 20;
-const MAX_SOFT_BRIGHTNESS_STEP = 80;
 // Stains and moiré add their noise to the limits on hue.
 const MAX_FLAT_HUE_STEP = 3;
 const MAX_SOFT_HUE_STEP = 7;
 const SOFT_HUE_STEP_PER_NOISE = 3;
-// A larger step is still soft if it has a penumbra, as a shadow between a lamp and a window does.
+// A larger hue step is still soft if it has a penumbra, as a shadow between a lamp and a window does.
 const MAX_PENUMBRA_HUE_EXCESS = 15;
 const MAX_PENUMBRA_HUE_PER_BRIGHTNESS = 1.3;
 
 function measureHueNoise(planes) {
     const measureStep = (index) => compareColors(getCellColor(planes, index), getCellColor(planes, index + 2)).hue;
     return computeMedian(Uint8ClampedArray.from(listSampleIndices(planes[0].length - 2), measureStep));
+}
+
+function createHardnessTest(background, hueNoise) {
+    const maxSoftHueStep = MAX_SOFT_HUE_STEP + SOFT_HUE_STEP_PER_NOISE * hueNoise;
+    return (brightnessStep, hueStep, beforeIndex, afterIndex) => {
+        if (brightnessStep > MAX_SHADOW_BRIGHTNESS_STEP) {
+            return true;
+        }
+        const hueExcess = hueStep - maxSoftHueStep - SHADOW_HUE_PER_BRIGHTNESS * brightnessStep;
+        const isColored =
+            hueExcess > MAX_PENUMBRA_HUE_EXCESS || hueStep > MAX_PENUMBRA_HUE_PER_BRIGHTNESS * brightnessStep;
+        return hueExcess > 0 && (isColored || !hasPenumbra(background, beforeIndex, afterIndex));
+    };
 }
 
 /**
@@ -33,7 +46,7 @@ export function classifyEdges(background) {
     const [red, green, blue] = background.planes;
     const hueNoise = measureHueNoise(background.planes);
     const maxFlatHueStep = MAX_FLAT_HUE_STEP + hueNoise;
-    const maxSoftHueStep = MAX_SOFT_HUE_STEP + SOFT_HUE_STEP_PER_NOISE * hueNoise;
+    const isHardStep = createHardnessTest(background, hueNoise);
     const isFlat = new Uint8Array(red.length).fill(1);
     const isHard = new Uint8Array(red.length);
     forEachScanLine(background.grid, (first, last, stride) => {
@@ -46,13 +59,7 @@ export function classifyEdges(background) {
             const brightnessStep = greenStep < 0 ? -greenStep : greenStep;
             if (brightnessStep > MAX_FLAT_BRIGHTNESS_STEP || hueStep > maxFlatHueStep) {
                 isFlat[index] = 0;
-                const hueExcess = hueStep - maxSoftHueStep - SHADOW_HUE_PER_BRIGHTNESS * brightnessStep;
-                if (!isHard[index] && (hueExcess > 0 || brightnessStep > MAX_SOFT_BRIGHTNESS_STEP)) {
-                    const isColored =
-                        hueExcess > MAX_PENUMBRA_HUE_EXCESS ||
-                        hueStep > MAX_PENUMBRA_HUE_PER_BRIGHTNESS * brightnessStep;
-                    isHard[index] = Number(isColored || !hasPenumbra(background, before, after));
-                }
+                isHard[index] ||= Number(isHardStep(brightnessStep, hueStep, before, after));
             }
         }
     });

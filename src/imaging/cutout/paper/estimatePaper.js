@@ -1,33 +1,14 @@
 import { listFlaggedCells } from '../grid/cellGeometry.js';
-import { closeColors } from '../grid/closeColors.js';
 import { dilateFlags } from '../grid/dilateFlags.js';
 import { fillRegion } from '../grid/findRegions.js';
 import { inpaintPlanes } from '../grid/inpaintPlanes.js';
 import { measureSlopes } from '../grid/measureSlopes.js';
-import { packColor } from '../pixels.js';
+import { packPlanes } from '../grid/planes.js';
 import { buildRegionGraph } from './buildRegionGraph.js';
 import { findBarePaper } from './findBarePaper.js';
 import { findSolidAreas } from './findSolidAreas.js';
 import { findTable } from './findTable.js';
-
-function splitPlanes(colors) {
-    const [red, green, blue] = [0, 1, 2].map(() => new Uint8Array(colors.length));
-    for (let index = colors.length - 1; index >= 0; index--) {
-        const color = colors[index];
-        red[index] = color;
-        green[index] = color >> 8;
-        blue[index] = color >> 16;
-    }
-    return [red, green, blue];
-}
-
-function packPlanes([red, green, blue]) {
-    const colors = new Int32Array(red.length);
-    for (let index = colors.length - 1; index >= 0; index--) {
-        colors[index] = packColor(red[index], green[index], blue[index]);
-    }
-    return colors;
-}
+import { removeStrokes } from './removeStrokes.js';
 
 /**
  * Estimates the color that each cell would have without ink. A closing removes the strokes and follows shadows;
@@ -37,10 +18,8 @@ function packPlanes([red, green, blue]) {
  * flags `isTable` and `isSolid`.
  */
 export function estimatePaper(image, cells, { hasGlare }) {
-    const { grid, means } = cells;
-    const closedPlanes = splitPlanes(closeColors(means, grid));
-    // The sheet without its strokes: `planes` has the red, green and blue of each cell.
-    const background = { image, grid, planes: closedPlanes, hasGlare };
+    const { grid } = cells;
+    const background = { image, grid, planes: removeStrokes(image, cells), hasGlare };
     const graph = buildRegionGraph(background, cells);
     const barePaper = findBarePaper(graph.regions, grid);
     const { isBare, color } = barePaper;
@@ -48,7 +27,7 @@ export function estimatePaper(image, cells, { hasGlare }) {
     const isSolid = findSolidAreas(background, { isBare, color, isTable });
     const isUnknown = dilateFlags(isSolid, grid);
     fillRegion(isUnknown, listFlaggedCells(isTable), 1);
-    const planes = isUnknown.includes(1) ? inpaintPlanes(closedPlanes, isUnknown, grid, color) : closedPlanes;
+    const planes = isUnknown.includes(1) ? inpaintPlanes(background.planes, isUnknown, grid, color) : background.planes;
     const levels = planes[1];
     return { grid, color, colors: packPlanes(planes), levels, slopes: measureSlopes(levels, grid), isTable, isSolid };
 }

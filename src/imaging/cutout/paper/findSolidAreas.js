@@ -1,11 +1,14 @@
+import { listFlaggedCells } from '../grid/cellGeometry.js';
 import { fillBasins } from '../grid/fillBasins.js';
 import { fillRegion, findRegions } from '../grid/findRegions.js';
-import { computeMeanAt, sampleEvenly } from '../statistics.js';
+import { computeMeanAt, computeQuantile, computeShare, sampleEvenly } from '../statistics.js';
 import { hasPenumbra } from './hasPenumbra.js';
-import { compareColors, getCellColor, SHADOW_HUE_PER_BRIGHTNESS } from './logColor.js';
+import { compareColors, getCellColor, MAX_SHADOW_BRIGHTNESS_STEP, SHADOW_HUE_PER_BRIGHTNESS } from './logColor.js';
+import { sampleBoundarySteps } from './sampleBoundarySteps.js';
 
 // The reflectance of average paper, which leaves room for paper in brighter light.
 const PAPER_LEVEL = 160;
+const RIM_TOLERANCE_LEVELS = 6;
 const MIN_BASIN_DEPTH_PERCENT = 12;
 // Glare on a dark background and moiré bands are shallow basins too.
 const MIN_GLARE_BASIN_DEPTH_PERCENT = 28;
@@ -13,10 +16,11 @@ const MIN_GLARE_BASIN_DEPTH_PERCENT = 28;
 const MIN_BOUNDARY_STEP_SHARE = 0.45;
 // Fewer hard cells are a flaw in a soft edge, such as a stroke across it.
 const MIN_SOLID_CELL_COUNT = 9;
-// Two shadows form a basin where they overlap.
-const MAX_SHADOW_EDGE_SHARE = 0.5;
-const BOUNDARY_SAMPLE_COUNT = 32;
+// Two shadows form a basin where they overlap. Its rim is darker than lit paper, and its edge has a penumbra.
+const LIT_QUANTILE = 0.95;
+const MAX_SHADOW_PER_LIT_LEVEL = 0.78;
 const MAX_NEUTRAL_HUE_LOG_LEVELS = 5;
+const MIN_SHADOW_STEP_SHARE = 0.4;
 
 // The darkest channel relative to the paper's color. The table is 0, so that shadows drain into it.
 function measureReflectance([red, green, blue], paperColor, isTable) {
@@ -30,61 +34,56 @@ function measureReflectance([red, green, blue], paperColor, isTable) {
     return reflectance;
 }
 
-// The steps across a basin's boundary, each from a cell inside it to bare paper outside it.
-function listBoundarySteps(basin, isRim, reflectance, { width }) {
-    return [-1, 1, -width, width].flatMap((offset) =>
-        basin
-            .filter((index) => isRim(index + offset))
-            .map((index) => ({
-                innerIndex: reflectance[index] < reflectance[index - offset] ? index : index - offset,
-                outerIndex: index + offset,
-            })),
-    );
-}
-
-function isShadowStep(background, { innerIndex, outerIndex }) {
+// Tells whether most of `steps` are a shadow's: neutral, not too deep, and gradual.
+function isShadowBoundary(steps, background) {
     const { planes } = background;
-    const { brightness, hue } = compareColors(getCellColor(planes, innerIndex), getCellColor(planes, outerIndex));
-    const isNeutral = hue <= MAX_NEUTRAL_HUE_LOG_LEVELS + SHADOW_HUE_PER_BRIGHTNESS * brightness;
-    return isNeutral && hasPenumbra(background, innerIndex, outerIndex);
+    const isShadowStep = ({ innerIndex, outerIndex }) => {
+        const { brightness, hue } = compareColors(getCellColor(planes, innerIndex), getCellColor(planes, outerIndex));
+        const isNeutral = hue <= MAX_NEUTRAL_HUE_LOG_LEVELS + SHADOW_HUE_PER_BRIGHTNESS * brightness;
+        return isNeutral && brightness <= MAX_SHADOW_BRIGHTNESS_STEP && hasPenumbra(background, innerIndex, outerIndex);
+    };
+    return computeShare(steps, isShadowStep) > MIN_SHADOW_STEP_SHARE;
 }
 
-// A basin without `steps` lies within a solid area, and passes.
-function isInkBoundary(steps, depth, reflectance, background) {
-    const samples = sampleEvenly(steps, BOUNDARY_SAMPLE_COUNT);
-    const stepSum = samples.reduce((sum, step) => sum + reflectance[step.outerIndex] - reflectance[step.innerIndex], 0);
-    return (
-        stepSum >= MIN_BOUNDARY_STEP_SHARE * depth * samples.length &&
-        samples.filter((step) => isShadowStep(background, step)).length <= MAX_SHADOW_EDGE_SHARE * samples.length
-    );
+// The pale or gray areas that passed for bare paper, but have lighter paper all around.
+function findInkBasins(background, { isBare, color, isTable }) {
+    const { planes, grid, hasGlare } = background;
+    const reflectance = measureReflectance(planes, color, isTable);
+    const rimLevels = fillBasins(reflectance, grid, RIM_TOLERANCE_LEVELS);
+    const maxPercent = 100 - (hasGlare ? MIN_GLARE_BASIN_DEPTH_PERCENT : MIN_BASIN_DEPTH_PERCENT);
+    const isBasin = new Uint8Array(isBare.length);
+    for (let index = isBare.length - 1; index >= 0; index--) {
+        if (100 * reflectance[index] < maxPercent * rimLevels[index]) {
+            isBasin[index] = isBare[index];
+        }
+    }
+    const isRim = (index) => isBare[index] && !isBasin[index];
+    const maxShadowLevel = MAX_SHADOW_PER_LIT_LEVEL * computeQuantile(sampleEvenly(reflectance), LIT_QUANTILE);
+    return findRegions(isBasin, grid).filter((basin) => {
+        // A basin within a solid area has no steps, and passes.
+        const steps = sampleBoundarySteps(basin, isRim, reflectance, grid);
+        const stepSum = steps.reduce(
+            (sum, step) => sum + reflectance[step.outerIndex] - reflectance[step.innerIndex],
+            0,
+        );
+        const rimLevel = computeMeanAt(rimLevels, basin);
+        const depth = rimLevel - computeMeanAt(reflectance, basin);
+        const isOverlap = rimLevel <= maxShadowLevel && isShadowBoundary(steps, background);
+        return stepSum >= MIN_BOUNDARY_STEP_SHARE * depth * steps.length && !isOverlap;
+    });
 }
 
 /**
- * Flags the cells of the sheet that ink covers: those that are not bare paper, and pale or gray areas with lighter
- * paper all around. A shadow differs from the latter by reaching the edge of the frame or sheet, or by its penumbra.
+ * Flags the cells of the sheet that ink covers: those that are neither bare paper nor table, and the basins of ink. A
+ * shadow differs from the latter by reaching the edge of the frame or sheet.
  */
 export function findSolidAreas(background, { isBare, color, isTable }) {
-    const { planes, grid, hasGlare } = background;
-    const reflectance = measureReflectance(planes, color, isTable);
-    const rimLevels = fillBasins(reflectance, grid);
-    const maxPercent = 100 - (hasGlare ? MIN_GLARE_BASIN_DEPTH_PERCENT : MIN_BASIN_DEPTH_PERCENT);
+    const isCovered = new Uint8Array(isBare.length);
+    listFlaggedCells(isBare, 0).forEach((index) => (isCovered[index] = 1 - isTable[index]));
+    const coveredAreas = findRegions(isCovered, background.grid).filter((area) => area.length >= MIN_SOLID_CELL_COUNT);
     const isSolid = new Uint8Array(isBare.length);
-    const isBasin = new Uint8Array(isBare.length);
-    for (let index = isSolid.length - 1; index >= 0; index--) {
-        if (!isBare[index]) {
-            isSolid[index] = 1 - isTable[index];
-        } else if (100 * reflectance[index] < maxPercent * rimLevels[index]) {
-            isBasin[index] = 1;
-        }
-    }
-    const specks = findRegions(isSolid, grid).filter((area) => area.length < MIN_SOLID_CELL_COUNT);
-    fillRegion(isSolid, specks.flat(), 0);
-    const isRim = (index) => isBare[index] && !isBasin[index];
-    for (const basin of findRegions(isBasin, grid)) {
-        const depth = computeMeanAt(rimLevels, basin) - computeMeanAt(reflectance, basin);
-        if (isInkBoundary(listBoundarySteps(basin, isRim, reflectance, grid), depth, reflectance, background)) {
-            fillRegion(isSolid, basin, 1);
-        }
+    for (const area of [...coveredAreas, ...findInkBasins(background, { isBare, color, isTable })]) {
+        fillRegion(isSolid, area, 1);
     }
     return isSolid;
 }

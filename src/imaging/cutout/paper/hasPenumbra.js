@@ -1,9 +1,6 @@
 import { getCellCenterIndex } from '../grid/cellGeometry.js';
 import { scaleLength } from '../pixels.js';
-import { LOG_LEVELS } from './logColor.js';
 
-// A deeper step is black ink, even if it is out of focus.
-const MAX_STEP_LOG_LEVELS = 110;
 // The lens alone spreads the middle half of a step over fewer pixels than this. The fraction is of the long side.
 const MIN_PENUMBRA_FRACTION = 0.003;
 const MIN_PENUMBRA_PX = 2;
@@ -27,9 +24,6 @@ export function hasPenumbra({ image, grid, planes }, firstIndex, secondIndex) {
     const green = planes[1];
     const darkIndex = green[firstIndex] < green[secondIndex] ? firstIndex : secondIndex;
     const lightIndex = darkIndex === firstIndex ? secondIndex : firstIndex;
-    if (LOG_LEVELS[green[lightIndex]] - LOG_LEVELS[green[darkIndex]] > MAX_STEP_LOG_LEVELS) {
-        return false;
-    }
     const quarterStep = (green[lightIndex] - green[darkIndex]) / 4;
     const first = getCellCenterIndex(grid, darkIndex, image);
     const last = getCellCenterIndex(grid, lightIndex, image);

@@ -6,6 +6,9 @@ export const LOG_LEVELS = Int16Array.from({ length: 256 }, (_, level) =>
     Math.round(100 * Math.log(level + LOG_OFFSET)),
 );
 
+/** A larger step across two cells is the edge of black ink or of a table, even if it is out of focus. */
+export const MAX_SHADOW_BRIGHTNESS_STEP = 80;
+
 /** A shadow is lit by other light than its surroundings, so its hue shifts by up to this share of its depth. */
 export const SHADOW_HUE_PER_BRIGHTNESS = 0.3;
 

@@ -5,25 +5,24 @@ const MAX_CLIMB_PX = 5;
 // A step that raises the contrast by less has reached the core of the stroke.
 const MIN_RISE_PERCENT = 20;
 
-// One step of hill climbing: the pixel itself or its 4-neighbor with the highest contrast.
-function findStrongestNeighbor(contrast, width, index) {
-    const x = index % width;
-    const west = x > 0 ? index - 1 : index;
-    const east = x < width - 1 ? index + 1 : index;
-    const north = index >= width ? index - width : index;
-    const south = index + width < contrast.length ? index + width : index;
-    const horizontal = contrast[west] > contrast[east] ? west : east;
-    const vertical = contrast[north] > contrast[south] ? north : south;
-    const neighbor = contrast[horizontal] > contrast[vertical] ? horizontal : vertical;
-    return contrast[neighbor] > contrast[index] ? neighbor : index;
-}
-
+// Hill climbing on the contrast, to the strongest 4-neighbor at each step.
 function findStrokeCore(contrast, width, startIndex) {
+    const lastRowStart = contrast.length - width;
     let index = startIndex;
-    for (let stepCount = 0, isRising = true; isRising && stepCount < MAX_CLIMB_PX; stepCount++) {
-        const nextIndex = findStrongestNeighbor(contrast, width, index);
-        isRising = 100 * contrast[nextIndex] > (100 + MIN_RISE_PERCENT) * contrast[index];
-        index = nextIndex;
+    for (let stepCount = 0; stepCount < MAX_CLIMB_PX; stepCount++) {
+        const x = index % width;
+        const west = x > 0 ? index - 1 : index;
+        const east = x < width - 1 ? index + 1 : index;
+        const north = index >= width ? index - width : index;
+        const south = index < lastRowStart ? index + width : index;
+        const horizontal = contrast[west] > contrast[east] ? west : east;
+        const vertical = contrast[north] > contrast[south] ? north : south;
+        const neighbor = contrast[horizontal] > contrast[vertical] ? horizontal : vertical;
+        const rise = contrast[neighbor] - contrast[index];
+        if (100 * rise <= MIN_RISE_PERCENT * contrast[index]) {
+            return rise > 0 ? neighbor : index;
+        }
+        index = neighbor;
     }
     return index;
 }

@@ -13,22 +13,38 @@ const MIN_SHADE_ALPHA = 132;
 // Shares of the darkest ink's darkness between which a solid area goes from MIN_SHADE_ALPHA to opaque.
 const PALE_SHARE = 0.45;
 const OPAQUE_SHARE = 0.85;
+const SAMPLE_INTERVAL_PX = 8;
 
 const computeLuminance = (color) => (color & 255) + 2 * ((color >> 8) & 255) + 1;
 
-// In one opaque color, a colored-in figure would be a silhouette. Thinning its paler areas keeps the lines on them.
-function shadeSolidAreas(output, color, interior, { darkInkImage: { width, pixels }, paper, ink: { mask } }) {
-    const measureDarkness = (index, y) => {
-        const paperColor = paper.colors[getCellIndex(paper.grid, index - y * width, y)];
-        return Math.max(0, 255 - (255 * computeLuminance(pixels[index])) / computeLuminance(paperColor)) | 0;
+// Returns `measureDarkness(index, y)`: a pixel's luminance contrast, from 0 (paper) to 255 (black).
+function createDarknessMeter({ width, pixels }, { grid, colors }) {
+    const cellColumns = new Int32Array(width).map((_, x) => getCellIndex(grid, x, 0));
+    const cellOrigins = new Int32Array(pixels.length / width).map((_, y) => getCellIndex(grid, 0, y));
+    const paperLuminances = colors.map(computeLuminance);
+    return (index, y) => {
+        const level =
+            ((255 * computeLuminance(pixels[index])) /
+                paperLuminances[cellOrigins[y] + cellColumns[index - y * width]]) |
+            0;
+        return level < 255 ? 255 - level : 0;
     };
+}
+
+function findDarkestInk(mask, measureDarkness) {
     const samples = [];
     forEachRun(mask, (startIndex, endIndex, y) => {
-        for (let index = startIndex + (y % 4); index < endIndex; index += 4) {
+        for (let index = startIndex + (y % SAMPLE_INTERVAL_PX); index < endIndex; index += SAMPLE_INTERVAL_PX) {
             samples.push(measureDarkness(index, y));
         }
     });
-    const darkest = Math.max(1, computeQuantile(samples, DARKEST_INK_QUANTILE));
+    return Math.max(1, computeQuantile(samples, DARKEST_INK_QUANTILE));
+}
+
+// In one opaque color, a colored-in figure would be a silhouette. Thinning its paler areas keeps the lines on them.
+function shadeSolidAreas(output, color, interior, { darkInkImage, paper, ink }) {
+    const measureDarkness = createDarknessMeter(darkInkImage, paper);
+    const darkest = findDarkestInk(ink.mask, measureDarkness);
     const alphas = new Uint8ClampedArray(256).map((_, darkness) => {
         const opacity = Math.max(0, (darkness / darkest - PALE_SHARE) / (OPAQUE_SHARE - PALE_SHARE));
         return MIN_SHADE_ALPHA + (255 - MIN_SHADE_ALPHA) * opacity;

@@ -1,15 +1,14 @@
-import { computeMedian } from '../statistics.js';
+import { computeMedian, listSampleIndices } from '../statistics.js';
 import { blurImage } from './blurImage.js';
 
 const MAX_BLUR_COUNT = 4;
 const MAX_RIPPLE_LEVELS = 20;
-const PROBE_COUNT = 499;
+const PROBE_COUNT = 101;
 const PROBE_LENGTH_PX = 4;
 
 // The typical range of the green channel along a short diagonal, which crosses both directions of a grid.
 function measureRipple({ width, pixels }) {
-    const ranges = Array.from({ length: PROBE_COUNT }, (_, probeIndex) => {
-        const origin = Math.floor((probeIndex * pixels.length) / PROBE_COUNT);
+    const ranges = listSampleIndices(pixels.length, PROBE_COUNT).map((origin) => {
         const getLevel = (_, step) => (pixels[(origin + step * (width + 1)) % pixels.length] >> 8) & 255;
         const levels = Array.from({ length: PROBE_LENGTH_PX }, getLevel);
         return Math.max(...levels) - Math.min(...levels);

@@ -12,12 +12,13 @@ function transformRows(rows, operation) {
 }
 
 test.each([
-    ['removes a narrow valley', '9911999', '9999999'],
-    ['keeps a wide valley', '9911199', '9911199'],
-    ['keeps a strip on the border', '1999999', '1999999'],
-    ['keeps a single cell', '5', '5'],
-])('closeColors %s', (_, row, expected) => {
-    expect(transformRows([row], closeColors)).toEqual([expected]);
+    ['removes a narrow valley', '9911999', 1, '9999999'],
+    ['keeps a wide valley', '9911199', 1, '9911199'],
+    ['removes a wider valley with radius 2', '9111199', 2, '9999999'],
+    ['keeps a strip on the border', '1999999', 2, '1999999'],
+    ['keeps a single cell', '5', 2, '5'],
+])('closeColors %s', (_, row, radius, expected) => {
+    expect(transformRows([row], (colors, grid) => closeColors(colors, grid, radius))).toEqual([expected]);
 });
 
 test('dilateFlags does not wrap around the border', () => {

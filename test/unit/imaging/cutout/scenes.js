@@ -19,6 +19,12 @@ export function createRing(radius, { strokeWidth = 4, centerX = CENTER } = {}) {
     return (x, y) => outer(x, y) - inner(x, y);
 }
 
+/** A horizontal bar with round ends, whose axis runs from `left` to `right`. */
+export function createBar(radius, [left, right], centerY, edgeWidth) {
+    const end = createDisc(radius, 0, centerY, edgeWidth);
+    return (x, y) => end(Math.max(0, left - x, x - right), y);
+}
+
 export const createRect = (left, top, right, bottom) => (x, y) =>
     Number(x >= left && x < right && y >= top && y < bottom);
 

@@ -3,6 +3,7 @@ import {
     addNoise,
     BLACK,
     CENTER,
+    createBar,
     createDisc,
     createRect,
     createRing,
@@ -40,7 +41,7 @@ describe.each([
     ['a hard shadow', [tintShape(createDisc(220, 0, SIZE, 8), [0.5, 0.52, 0.57])]],
     [
         'two overlapping shadows',
-        [20, 380].map((centerX) => tintShape(createDisc(230, centerX, CENTER, 8), SHADOW_TINT)),
+        [createBar(90, [0, 180], 180, 8), createBar(90, [220, SIZE], 220, 8)].map((bar) => tintShape(bar, SHADOW_TINT)),
     ],
     ['a blue shadow', [tintShape(createDisc(220, 0, SIZE, 12), [0.5, 0.6, 0.7])]],
     ['dim warm light', [tintShape(WHOLE_FRAME, [0.6, 0.45, 0.28])]],
@@ -106,6 +107,27 @@ test.each([
     ['a black shape on paper', createDisc(240), BLACK, PAPER],
 ])('keeps %s that the frame cuts on all sides', (_, shape, ink, background) => {
     expect(measureF(extractLine([paintShape(shape, ink)], { background }).bitmap, shape)).toBeGreaterThan(0.97);
+});
+
+describe('at 1024 px', () => {
+    const frame = { width: 1024, height: 256 };
+
+    test('keeps a thick gray stroke that leaves the frame', () => {
+        const stroke = createBar(15, [0, 500], 128, 1);
+        expect(measureF(extractLine([tintShape(stroke, SHADOW_TINT)], frame).bitmap, stroke)).toBeGreaterThan(0.95);
+    });
+
+    test('drops the shadow of a finger, which has a penumbra', () => {
+        expect(
+            extractLine([tintShape(createBar(20, [0, 500], 128, 14), SHADOW_TINT)], frame).foregroundRatio,
+        ).toBeLessThan(0.003);
+    });
+
+    test('keeps a gray area that is out of focus', () => {
+        expect(
+            getAlpha(extractLine([tintShape(createDisc(80, 500, 128, 10), SHADOW_TINT)], frame).bitmap, 500, 128),
+        ).toBe(255);
+    });
 });
 
 test('keeps faint pencil in a dim, noisy shadow', () => {

@@ -53,7 +53,8 @@ function summarizeCell(cells, cellIndex, pixels, origin, offsets) {
 
 /**
  * Reduces `image` to a grid of square cells. Returns the `grid` ({ width, height, cellSize }) and, per cell, the
- * `means` (packed colors whose top byte is their gray level minus 128), the `minima` and `maxima` of the gray level, and the `darkestIndices`.
+ * `means` (packed colors whose top byte is their gray level minus 128), the `minima` and `maxima` of the gray level,
+ * and the `darkestIndices`.
  */
 export function summarizeCells({ width, height, pixels }) {
     const cellSize = Math.max(1, Math.round(Math.sqrt(Math.max(width, height)) * CELL_SIZE_FACTOR));

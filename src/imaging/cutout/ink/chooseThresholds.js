@@ -16,7 +16,8 @@ const MAX_RULE_FLOOR = 20;
 const FLOOR_PER_SQUARED_SLOPE = 35;
 const SEED_PER_FLOOR = 1.5;
 const SEED_PER_INK = 0.17;
-// Noise cuts ink that is close to the floor into pieces, so its floor is lowered. The seed contrast still rejects noise.
+// Noise cuts ink that is close to the floor into pieces, so its floor is lowered. The seed contrast still rejects
+// noise.
 const MAX_FAINT_INK_PER_FLOOR = 3.6;
 const FAINT_FLOOR_FACTOR = 0.67;
 
@@ -56,8 +57,8 @@ function computeEdgeLevels({ threshold, isScreenMode, isLightInk }) {
 
 /**
  * Derives the thresholds from the image's own noise, ink and rules, and from the slider. Returns the `floor` in even
- * light, the `floors` per cell, the `noiseContrast` that bare paper stays below, the `edgeLevels` per peak contrast, the
- * `seedContrast` that part of every stroke must exceed, and the typical `inkContrast`.
+ * light, the `floors` per cell, the `noiseContrast` that bare paper stays below, the `edgeLevels` per peak contrast,
+ * the `seedContrast` that part of every stroke must exceed, and the typical `inkContrast`.
  */
 export function chooseThresholds(cellContrast, paper, { noise, ruleContrast }, options) {
     const noiseFloor = Math.min(MAX_NOISE_FLOOR, FLOOR_PER_NOISE * noise);

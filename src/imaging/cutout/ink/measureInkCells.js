@@ -13,8 +13,8 @@ function flagCellsAboveFloor(cellContrast, { floors, noiseContrast }) {
 
 /**
  * Measures the contrast of every pixel in the cells that hold ink. Region growing: it starts from the cells with a
- * sample above their floor and the noise, and follows ink, but not rules, across cell borders. Returns the `contrast`, which is 0
- * elsewhere, and the measured `cellIndices` in raster order.
+ * sample above their floor and the noise, and follows ink, but not rules, across cell borders. Returns the `contrast`,
+ * which is 0 elsewhere, and the measured `cellIndices` in raster order.
  */
 export function measureInkCells(image, paper, { cellContrast, thresholds, rules }) {
     const { width, height } = image;

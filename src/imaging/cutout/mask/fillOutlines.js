@@ -23,8 +23,9 @@ function fillTrappedRegions(mask, { radiusFraction, minCoreArea }) {
 }
 
 /**
- * Returns `strokes` with every region that they enclose, or nearly enclose. Trapped-ball filling: a region is filled
- * if a square inside it cannot slide out to the frame. The outer contour of the strokes is not altered.
+ * Returns `strokes` with every region that they enclose, or nearly enclose. Trapped-ball filling: a region is filled if
+ * a square inside it cannot slide out to the frame, or does so only where the frame cuts the shape. The outer contour
+ * of the strokes is not altered.
  */
 export function fillOutlines(strokes, { isFaintInk }) {
     return (isFaintInk ? FAINT_INK_GAPS : GAPS).reduce(fillTrappedRegions, fillHoles(strokes));

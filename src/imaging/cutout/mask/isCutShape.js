@@ -25,7 +25,9 @@ function measureWidths({ runs }, { width, height }, inset) {
     return widths;
 }
 
-/** Tells whether a background `region` is a shape that the frame cuts open: its outline converges, to close beyond it. */
+/**
+ * Tells whether a background `region` is a shape that the frame cuts open: its outline converges, to close beyond it.
+ */
 export function isCutShape(region, frame) {
     const cutWidths = measureWidths(region, frame, 0);
     const diameter = Math.sqrt(region.area);

@@ -1,6 +1,8 @@
 import { mixColors } from '../pixels.js';
 
-/** Returns `samplePaper(x, y)`, the paper's color at a point in pixels, by bilinear interpolation of the cell centers. */
+/**
+ * Returns `samplePaper(x, y)`, the paper's color at a point in pixels, by bilinear interpolation of the cell centers.
+ */
 export function createPaperSampler({ grid: { width, height, cellSize }, colors }) {
     // Positions among the cell centers are in 1/256 of a cell.
     const scale = 256 / cellSize;

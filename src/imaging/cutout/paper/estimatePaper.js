@@ -11,14 +11,15 @@ import { findTable } from './findTable.js';
 import { removeStrokes } from './removeStrokes.js';
 
 /**
- * Estimates the color that each cell would have without ink. A closing removes the strokes and follows shadows;
- * solid areas, which it cannot remove, are interpolated from the paper around them.
+ * Estimates the color that each cell would have without ink. A closing removes the strokes and follows shadows; solid
+ * areas, which it cannot remove, are interpolated from the paper around them.
  *
- * Returns the `grid`, the main `color` and, per cell, the packed `colors`, their green `levels`, the `slopes` of those levels, and the
- * flags `isTable` and `isSolid`.
+ * Returns the `grid`, the main `color` and, per cell, the packed `colors`, their green `levels`, the `slopes` of those
+ * levels, and the flags `isTable` and `isSolid`.
  */
 export function estimatePaper(image, cells, { hasGlare }) {
     const { grid } = cells;
+    // The sheet without its strokes, which every step below examines.
     const background = { image, grid, planes: removeStrokes(image, cells), hasGlare };
     const graph = buildRegionGraph(background, cells);
     const barePaper = findBarePaper(graph.regions, grid);

@@ -32,7 +32,9 @@ function isSheetExterior(exterior, [from, to], isBare, { cellSize }) {
     );
 }
 
-/** Flags the cells around the sheet. A sheet is convex, so the table is the union of the half-planes beyond its edges. */
+/**
+ * Flags the cells around the sheet. A sheet is convex, so the table is the union of the half-planes beyond its edges.
+ */
 export function findTable(background, { regions, isHard }, barePaper) {
     const { isSheet, isBare } = barePaper;
     const { grid } = background;

@@ -12,12 +12,14 @@ const MIN_INK_PER_BACKGROUND = 1.3;
 // A skew runs from -1 (all detail is darker than its reference) to 1 (all lighter).
 const MIN_GLOBAL_SKEW = 0.3;
 const MIN_LOCAL_SKEW = 0.04;
+
+const MIN_BLACK_BORDER_SHARE = 0.45;
 // In log levels. White paper stays below this under a warm lamp.
 const MAX_WHITE_SATURATION = 38;
 const WHITE = [255, 255, 255];
+// Shares of the frame that a sheet on a black table covers.
 const MIN_SHEET_AREA_SHARE = 0.15;
 const MIN_COLORED_SHEET_AREA_SHARE = 0.5;
-const MIN_BLACK_BORDER_SHARE = 0.45;
 // Shares of the border that dark ink can plausibly cover.
 const MAX_INK_SHARE_ON_WHITE = 0.75;
 const MAX_INK_SHARE_ON_COLOR = 0.5;

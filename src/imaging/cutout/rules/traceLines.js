@@ -56,8 +56,9 @@ function scanColumn(view, u, lines) {
 
 /**
  * Finds the thin, nearly straight dark lines that cross the whole sheet within 45 degrees of one axis, by ridge
- * following from a few scan lines. `isHidden(x, y)` tells where a line cannot be seen. Each line has the `hits`
- * where it was seen, their `hitShare` of its visible length, its `slope`, and `points`, the hits extended from frame to frame.
+ * following from a few scan lines. `isHidden(x, y)` tells where a line cannot be seen. Each line has the `hits` where
+ * it was seen, their `hitShare` of its visible length, its `slope`, and `points`, the hits extended from frame to
+ * frame.
  */
 export function traceLines(image, isVertical, isHidden) {
     const view = createRidgeView(image, isVertical, isHidden);

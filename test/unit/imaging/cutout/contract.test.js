@@ -56,6 +56,12 @@ test('treats transparent pixels as white paper', () => {
     expect(Buffer.compare(actual, extractCutout(opaque, { filter: 'color' }).bitmap.data)).toBe(0);
 });
 
+test('treats a small transparent patch in an opaque image as white paper', () => {
+    const scene = renderScene([paintShape(createDisc(2), [0, 0, 0])], { background: [255, 255, 255] });
+    const data = scene.data.map((value, offset) => (offset % 4 === 3 && scene.data[offset - 1] < 255 ? 0 : value));
+    expect(extractCutout({ ...scene, data }, { filter: 'line' }).foregroundRatio).toBe(0);
+});
+
 test('accepts data at an unaligned byte offset', () => {
     checkProperty((bitmap, options) => {
         const data = Uint8Array.of(0, ...bitmap.data).subarray(1);

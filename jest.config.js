@@ -18,7 +18,7 @@ function createNativeProject(displayName, platform, directory) {
         displayName,
         preset: `jest-expo/${platform}`,
         resolver: 'react-native-worklets/jest/resolver',
-        setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeViews.js'],
+        setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setUpNativeEnvironment.js'],
         testMatch: [`<rootDir>/test/${directory}/**/*.test.js`],
         transformIgnorePatterns,
     };

@@ -35,6 +35,5 @@ module.exports = defineConfig({
         command: `node dev/scripts/expo.js export dev --platform web && node dev/scripts/expo.js serve dev/dist --port ${PORT}`,
         port: PORT,
         timeout: 600000,
-        reuseExistingServer: !process.env.CI,
     },
 });

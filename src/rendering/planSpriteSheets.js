@@ -3,7 +3,7 @@ import { computeFrameLayout } from '../utilities/computeFrameLayout.js';
 import { getLongSide } from '../utilities/geometry.js';
 
 // With the camera's two frames of 8.3 MB each, textures stay under 192 MB.
-export const SPRITE_BUDGET_BYTES = 170e6;
+const SPRITE_BUDGET_BYTES = 170e6;
 // The smallest texture size that OpenGL ES 3 guarantees.
 const MAX_SHEET_SIDE_PX = 2048;
 const SHEET_SIDE_STEP = 0.8;

@@ -3,7 +3,7 @@ import UserFacingError from '../../utilities/UserFacingError.js';
 export const FORMAT_VERSION = 1;
 
 /** Android accepts a larger value, but cannot read a row that exceeds its 2 MB cursor window. */
-export const MAX_VALUE_BYTES = 1.9e6;
+const MAX_VALUE_BYTES = 1.9e6;
 
 export const getStorageKey = (slice) => `paperling:${slice.name}`;
 

@@ -9,6 +9,9 @@ jest.mock(
             children({ width: 360, height: 640 }),
 );
 
+// jest-expo has no mock of this Android-only module, which expo-sensors looks up on import.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
+
 // Reanimated warns about every animated ref, since no view has a native handle here.
 const { configureReanimatedLogger, ReanimatedLogLevel } = require('react-native-reanimated');
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

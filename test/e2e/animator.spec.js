@@ -28,7 +28,11 @@ test('separately photographed frames line up on the arm that does not move', asy
 test('holding and dragging a frame reorders the filmstrip', async ({ app }) => {
     const getFrameCenter = async (name) => getRectCenter(await app.getControl(name, 'radio').boundingBox());
     await app.tapControl('Frame 3', 'radio');
-    await app.dragFinger(await getFrameCenter('Frame 1'), await getFrameCenter('Frame 3'), { holdMs: 800 });
+    // react-native-sortables ignores touches for 100 ms after its first layout, so an early drag is repeated.
+    await expect(async () => {
+        await app.dragFinger(await getFrameCenter('Frame 1'), await getFrameCenter('Frame 3'), { holdMs: 800 });
+        await expect(app.getControl('Frame 2', 'radio')).toBeChecked({ timeout: 3000 });
+    }).toPass({ timeout: 30000 });
     const { animation, doodles } = await saveAnimation(app);
     expect(animation.frameIds).toEqual([1, 2, 0].map((index) => doodles[index].id));
 });

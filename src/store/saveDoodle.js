@@ -5,8 +5,8 @@ import { upsertRecord } from './recordThunks.js';
 import { selectRecords } from './selectors.js';
 import { animationsSlice } from './slices.js';
 
-function selectShiftedAnimations(state, doodleId, centerShift) {
-    return selectRecords(state, 'animation')
+function shiftFrameOffsets(animations, doodleId, centerShift) {
+    return animations
         .filter((animation) => animation.frameIds.includes(doodleId))
         .map((animation) => ({
             ...animation,
@@ -17,10 +17,11 @@ function selectShiftedAnimations(state, doodleId, centerShift) {
 }
 
 /**
- * Saves { id, name, filter, bitmap, centerShift }. `centerShift` is how far an edit moved the trimmed image's center,
+ * Saves { id, name, filter, bitmap }. The optional `centerShift` is how far an edit moved the trimmed image's center,
  * in pixels. Adding it to the doodle's frame offsets keeps the remaining strokes aligned in every animation.
+ * A caller that can retry passes `originalAnimations`, the records from before the edit, so that the shift applies once.
  */
-export const saveDoodle = createWriteThunk(async ({ bitmap, centerShift, ...doodle }, context) => {
+export const saveDoodle = createWriteThunk(async ({ bitmap, centerShift, originalAnimations, ...doodle }, context) => {
     const { dispatch, getState, device, files, imageCodec } = context;
     const { imagePath, thumbPath } = getDoodlePaths(doodle.id, device.createId());
     await files.importFile(await imageCodec.encodePng(bitmap), imagePath);
@@ -28,6 +29,7 @@ export const saveDoodle = createWriteThunk(async ({ bitmap, centerShift, ...dood
 
     dispatch(upsertRecord('doodle', { ...doodle, imagePath, thumbPath, width: bitmap.width, height: bitmap.height }));
     if (centerShift) {
-        dispatch(animationsSlice.actions.setRecords(selectShiftedAnimations(getState(), doodle.id, centerShift)));
+        const animations = originalAnimations ?? selectRecords(getState(), 'animation');
+        dispatch(animationsSlice.actions.setRecords(shiftFrameOffsets(animations, doodle.id, centerShift)));
     }
 });

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 import useObservable from '../../hooks/useObservable.js';
 import useSaveForm from '../../hooks/useSaveForm.js';
 import { createEditSession } from '../../imaging/editing/createEditSession.js';
 import { renameRecord } from '../../store/recordThunks.js';
 import { saveDoodle } from '../../store/saveDoodle.js';
+import { selectRecords } from '../../store/selectors.js';
 import sharedStyles from '../../styles/sharedStyles.js';
 import { spacing } from '../../styles/theme.js';
 import { openAboveTabs, showLibrary } from '../../utilities/navigation.js';
@@ -25,6 +27,8 @@ const DEFAULT_BRUSH_SIZE = 24;
 export default function Editor({ drawing, identity, savedDoodle, isForScene }) {
     const { id } = identity;
     const navigation = useNavigation();
+    const store = useStore();
+    const [originalAnimations] = useState(() => selectRecords(store.getState(), 'animation'));
     const [session] = useState(() => createEditSession(drawing.bitmap));
     const { effects, canUndo, canRedo, isModified } = useObservable(session);
     const [tool, setTool] = useState('erase');
@@ -49,7 +53,7 @@ export default function Editor({ drawing, identity, savedDoodle, isForScene }) {
                 'The whole doodle is erased. Undo or restore part of it first.',
             );
         }
-        return saveDoodle({ id, name, filter: drawing.filter, ...result });
+        return saveDoodle({ id, name, filter: drawing.filter, originalAnimations, ...result });
     }
 
     return (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useDialogs } from '../components/DialogProvider.js';
 import { useServices } from '../components/ServicesProvider.js';
 import { createRecorder } from '../recording/createRecorder.js';
 import { getPendingClipPaths } from '../store/filePaths.js';
@@ -11,6 +10,7 @@ import { selectSettings } from '../store/selectors.js';
 import { saveClip } from '../store/videoThunks.js';
 import { waitForPaint } from '../utilities/timers.js';
 import useObservable from './useObservable.js';
+import useSettingsPrompt from './useSettingsPrompt.js';
 
 // Android reports an incoming call's screen and the notification shade only as a loss of window focus.
 const INTERRUPTION_EVENTS = Platform.OS === 'android' ? ['change', 'blur'] : ['change'];
@@ -18,10 +18,10 @@ const INTERRUPTION_EVENTS = Platform.OS === 'android' ? ['change', 'blur'] : ['c
 /** Records the scene, and opens Review on the finished clip. */
 export default function useRecorder({ controller, cameraRef, sceneId, isMicrophoneAllowed }) {
     const services = useServices();
-    const { device, files, imageCodec, permissions } = services;
+    const { device, files, imageCodec } = services;
     const navigation = useNavigation();
     const dispatch = useDispatch();
-    const { confirmAction } = useDialogs();
+    const promptForSettings = useSettingsPrompt();
     const { videoQuality } = useSelector(selectSettings);
     const [recorder] = useState(() => createRecorder(services));
     const { status } = useObservable(recorder);
@@ -87,18 +87,15 @@ export default function useRecorder({ controller, cameraRef, sceneId, isMicropho
         }
     }
 
-    async function toggleMicrophone() {
+    function toggleMicrophone() {
         if (isMicrophoneAllowed) {
             setIsMicrophoneOn(!isMicrophoneOn);
-        } else if (
-            await confirmAction({
+        } else {
+            promptForSettings({
                 title: 'The microphone is off',
                 message:
                     'Clips are silent until you allow the microphone in your phone’s settings. Save your scene first: the change can restart Paperling.',
-                confirmLabel: 'Open settings',
-            })
-        ) {
-            permissions.openSettings();
+            });
         }
     }
 

@@ -1,5 +1,4 @@
 import { useDispatch, useStore } from 'react-redux';
-import { useDialogs } from '../components/DialogProvider.js';
 import { useServices } from '../components/ServicesProvider.js';
 import { encodeGif } from '../imaging/encodeGif.js';
 import { showNotice } from '../store/notices.js';
@@ -9,6 +8,7 @@ import { createFrameDecoder } from '../utilities/createFrameDecoder.js';
 import { MAX_STORY_DURATION_SEC } from '../utilities/limits.js';
 import { createExportFileName } from '../utilities/names.js';
 import UserFacingError from '../utilities/UserFacingError.js';
+import useSettingsPrompt from './useSettingsPrompt.js';
 import useTask from './useTask.js';
 
 const SHARE_TASK = { label: 'Preparing…', errorSummary: 'Could not share' };
@@ -19,7 +19,7 @@ export default function useSharing() {
     const { files, permissions, sharing } = services;
     const dispatch = useDispatch();
     const store = useStore();
-    const { confirmAction } = useDialogs();
+    const promptForSettings = useSettingsPrompt();
     const { busyLabel, runTask } = useTask();
 
     const exportVideo = (video) => files.exportFile(video.path, createExportFileName(video.name, 'mp4'));
@@ -72,15 +72,10 @@ export default function useSharing() {
                 return;
             }
             setLabel(null);
-            if (
-                await confirmAction({
-                    title: 'Paperling cannot add to your gallery',
-                    message: 'Allow it to add photos in your phone’s settings. The clip is still in your Library.',
-                    confirmLabel: 'Open settings',
-                })
-            ) {
-                await permissions.openSettings();
-            }
+            await promptForSettings({
+                title: 'Paperling cannot add to your gallery',
+                message: 'Allow it to add photos in your phone’s settings. The clip is still in your Library.',
+            });
         });
 
     return { busyLabel, shareDoodle, shareAnimation, shareVideo, shareVideoToInstagram, saveVideoToGallery };

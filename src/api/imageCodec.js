@@ -15,7 +15,7 @@ function resizeInSteps(context, fromSize, toSize) {
 /** Orients, crops and resizes any image that the platform reads. Resolves to a temporary PNG: { uri, width, height }. */
 async function convertToPng(uri, { getCropRect, getSize = (size) => size } = {}) {
     const context = ImageManipulator.manipulate(uri);
-    // The garbage collector does not see native memory, and a 48 MP photo holds 192 MB of it.
+    // A 48 MP photo holds 192 MB of native memory, too much to leave until the next garbage collection.
     const nativeObjects = [context];
     async function renderImage() {
         nativeObjects.push(await context.renderAsync());

@@ -33,7 +33,7 @@ function findPeak({ radius, side, votes }) {
 }
 
 /** Picks by golden-ratio steps, which spread evenly without locking onto the alternation of entering and leaving edges. */
-function sampleEvenly(points, count) {
+function sampleByGoldenRatio(points, count) {
     const goldenRatio = (1 + Math.sqrt(5)) / 2;
     const getSample = (_, index) => points[Math.floor(((index * goldenRatio) % 1) * points.length)];
     return points.length <= count ? points : Array.from({ length: count }, getSample);
@@ -45,7 +45,7 @@ function voteByCell(voters, previousPoints, translation, cellSize) {
     const getDirectionIndex = (point) => 2 * Number(point.isAlongRow) + Number(point.isEntering);
     const pointsByDirection = [[], [], [], []];
     previousPoints.forEach((point) => pointsByDirection[getDirectionIndex(point)].push(point));
-    const targetsByDirection = pointsByDirection.map((points) => sampleEvenly(points, COARSE_VOTER_COUNT));
+    const targetsByDirection = pointsByDirection.map((points) => sampleByGoldenRatio(points, COARSE_VOTER_COUNT));
 
     for (const voter of voters) {
         const left = voter.x + translation.x - (radius + 0.5) * cellSize;
@@ -99,8 +99,8 @@ export function alignFrame(bitmap, previousBitmap) {
     const centered = { x: (previousBitmap.width - bitmap.width) / 2, y: (previousBitmap.height - bitmap.height) / 2 };
 
     const initial = { x: Math.round(centered.x), y: Math.round(centered.y) };
-    const coarse = voteByCell(sampleEvenly(points, COARSE_VOTER_COUNT), previousPoints, initial, cellSize);
+    const coarse = voteByCell(sampleByGoldenRatio(points, COARSE_VOTER_COUNT), previousPoints, initial, cellSize);
     const fineRadius = Math.ceil(cellSize * FINE_RADIUS_CELLS);
-    const fine = voteByPixel(sampleEvenly(points, FINE_VOTER_COUNT), previousBitmap, coarse, fineRadius);
+    const fine = voteByPixel(sampleByGoldenRatio(points, FINE_VOTER_COUNT), previousBitmap, coarse, fineRadius);
     return { x: fine.x - centered.x, y: fine.y - centered.y };
 }

@@ -16,7 +16,7 @@ const MIN_CLIP_DURATION_MS = 1000;
 export function createRecorder({ device, files, viewRecorder }) {
     const { getState, setState, subscribe } = createObservable({ status: 'idle' });
     let requestStop = null;
-    let minDurationElapsed = null;
+    let minDurationPromise = null;
 
     function checkFreeSpace() {
         const freeBytes = files.getFreeBytes();
@@ -32,7 +32,7 @@ export function createRecorder({ device, files, viewRecorder }) {
         const outputUri = files.prepareOutputUri(clip.scenePath);
         await viewRecorder.startSession({ ...ENCODINGS_BY_QUALITY[quality], fps: CAPTURE_FPS, outputUri });
         const stopAudioCapture = audioCamera && startAudioCapture(audioCamera);
-        minDurationElapsed = waitMs(MIN_CLIP_DURATION_MS);
+        minDurationPromise = waitMs(MIN_CLIP_DURATION_MS);
         setState({ status: 'recording' });
         const { startMs, stopReason, ...timing } = await captureFrames({ files, viewRecorder }, stopRequest);
 
@@ -90,7 +90,7 @@ export function createRecorder({ device, files, viewRecorder }) {
         /** The user's stop. It is ignored while starting, so that a double tap does not end the clip it began. */
         stopClip() {
             if (getState().status === 'recording') {
-                minDurationElapsed.then(() => 'user').then(requestStop);
+                minDurationPromise.then(() => 'user').then(requestStop);
             }
         },
         /** Stops at once, for a call or a switch to another app. */
